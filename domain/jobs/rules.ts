@@ -1,0 +1,78 @@
+import { dayOf, type Day } from '../days';
+import { can, type Permission } from '../permissions';
+import { refusal, type Refusal } from '../refusals';
+import { renewedExpiry } from '../renewals/timing';
+import type { UnitStatus } from '../stock/types';
+import type { Vehicle } from '../vehicles/types';
+import type { Job, JobType, PartOutcome } from './types';
+
+export function whyNotWorkOn(vehicle: Vehicle, type: JobType): Refusal | null {
+  const hasTracker = vehicle.deviceId !== null;
+  if (type === 'install' && hasTracker) {
+    return refusal('vehicleHasTracker', { plate: vehicle.plate });
+  }
+  if (type === 'removal' && !hasTracker) {
+    return refusal('vehicleHasNoTracker', { plate: vehicle.plate });
+  }
+  return null;
+}
+
+/** `jobId` is the job being edited, or null for a new one. */
+export function whyNotBook(
+  vehicle: Vehicle,
+  type: JobType,
+  jobId: string | null,
+): Refusal | null {
+  const { plate, scheduledJob } = vehicle;
+  if (scheduledJob && scheduledJob.id !== jobId) {
+    return refusal('vehicleAlreadyBooked', { plate, job: scheduledJob.number });
+  }
+  return whyNotWorkOn(vehicle, type);
+}
+
+export function whyNotAssign(person: {
+  name: string;
+  active: boolean;
+  permissions: Permission[];
+}): Refusal | null {
+  if (!person.active) {
+    return refusal('technicianInactive', { person: person.name });
+  }
+  if (!can(person, 'jobs.work')) {
+    return refusal('notATechnician', { person: person.name });
+  }
+  return null;
+}
+
+/** Only a scheduled job can be edited, cancelled or completed. */
+export function whyNotChange(job: Job): Refusal | null {
+  if (job.status === 'completed') {
+    const person = job.completedByName ?? '';
+    return refusal('jobCompleted', { job: job.number, person });
+  }
+  if (job.status === 'cancelled') {
+    const person = job.cancelledByName ?? '';
+    return refusal('jobCancelled', { job: job.number, person });
+  }
+  return null;
+}
+
+/** An existing expiry is kept, so that replacing a tracker gives no free year. */
+export function expiryAfterInstall(expiry: Day | null, today: Day): Day {
+  return expiry ?? renewedExpiry(null, today);
+}
+
+export function statusAfterRemoval(
+  status: UnitStatus,
+  outcome: PartOutcome,
+): UnitStatus {
+  if (outcome !== 'good') {
+    return outcome;
+  }
+  // Taking a SIM out of a vehicle does not lift its suspension.
+  return status === 'suspended' ? 'suspended' : 'in_stock';
+}
+
+export function isLate(job: Job, today: Day, timeZone: string): boolean {
+  return job.status === 'scheduled' && dayOf(job.scheduledAt, timeZone) < today;
+}

@@ -1,0 +1,25 @@
+export const jobRefusals = {
+  vehicleOfAnotherCustomer: '{{plate}} belongs to another customer',
+  vehicleAlreadyBooked: '{{plate}} already has {{job}} scheduled',
+  vehicleHasTracker: '{{plate}} already has a tracker. Book its removal first.',
+  vehicleHasNoTracker: '{{plate}} has no tracker to remove',
+  technicianInactive:
+    '{{person}} is no longer active. Give the job to someone else.',
+  notATechnician: '{{person}} cannot be given jobs. Choose a technician.',
+  jobCompleted: '{{job}} was already completed by {{person}}',
+  jobCancelled: '{{job}} was cancelled by {{person}}',
+  unitNeeded_device: 'Scan or type the device to complete this install',
+  unitNeeded_sim: 'Scan or type the SIM to complete this install',
+  expiryAlreadySet:
+    '{{plate}} already renews on {{expiry, day}}. Use that date, or change its expiry first.',
+};
+
+export const jobWords = {
+  jobType: { install: 'Install', removal: 'Removal' },
+  jobStatus: {
+    scheduled: 'Scheduled',
+    completed: 'Completed',
+    cancelled: 'Cancelled',
+  },
+  partOutcome: { good: 'Good', faulty: 'Faulty', lost: 'Not recovered' },
+};

@@ -1,0 +1,3 @@
+export const reportRefusals = {};
+
+export const reportWords = {};

@@ -1,0 +1,23 @@
+import { addDays, addMonths, type Day } from '../days';
+
+const DUE_WITHIN_DAYS = 30;
+const RENEWAL_MONTHS = 12;
+
+export type RenewalState = 'overdue' | 'due' | 'current';
+
+export function lastDueDay(today: Day): Day {
+  return addDays(today, DUE_WITHIN_DAYS);
+}
+
+export function renewalState(expiry: Day, today: Day): RenewalState {
+  if (expiry < today) {
+    return 'overdue';
+  }
+  return expiry <= lastDueDay(today) ? 'due' : 'current';
+}
+
+/** A year from the later of the old expiry and today. */
+export function renewedExpiry(expiry: Day | null, today: Day): Day {
+  const start = expiry && expiry > today ? expiry : today;
+  return addMonths(start, RENEWAL_MONTHS);
+}

@@ -1,0 +1,66 @@
+import { createInstance, type i18n } from 'i18next';
+import type { Regional } from './company';
+import { createFormat, type Format } from './format';
+import { en } from './messages/en';
+import type { MessageValues, Refusal, WithoutForm } from './refusals';
+
+const MESSAGES = { en };
+
+export type Language = keyof typeof MESSAGES;
+
+type Paths<Tree> = {
+  [Key in keyof Tree & string]: Tree[Key] extends string
+    ? WithoutForm<Key>
+    : `${Key}.${Paths<Tree[Key]>}`;
+}[keyof Tree & string];
+
+export type MessageKey = Paths<typeof en>;
+
+/** One company's language and formats, for the server, the slips and the app alike. */
+export interface Wording {
+  language: Language;
+  format: Format;
+  t(key: MessageKey, values?: MessageValues): string;
+  explain(refusal: Refusal): string;
+  /** The app adds its screens' words to this instance. */
+  i18next: i18n;
+}
+
+function isLanguage(language: string): language is Language {
+  return language in MESSAGES;
+}
+
+function languageOf(locale: string): Language {
+  const [language = ''] = locale.toLowerCase().split('-');
+  return isLanguage(language) ? language : 'en';
+}
+
+export function createWording(regional: Regional): Wording {
+  const language = languageOf(regional.locale);
+  const format = createFormat(regional);
+  const i18next = createInstance();
+  i18next.init({
+    lng: language,
+    resources: { [language]: { translation: MESSAGES[language] } },
+    initAsync: false,
+    showSupportNotice: false,
+    // Sentences are plain text. Whatever puts one into HTML escapes it there.
+    interpolation: { escapeValue: false },
+  });
+  // These let a sentence say {{balance, money}}, {{expiry, day}} or {{count, number}}.
+  for (const style of ['money', 'day', 'number'] as const) {
+    i18next.services.formatter?.add(style, value => format[style](value));
+  }
+
+  function t(key: MessageKey, values: MessageValues = {}): string {
+    return i18next.t(key, key, values);
+  }
+
+  return {
+    language,
+    format,
+    t,
+    explain: ({ code, values }) => t(`refusals.${code}`, values),
+    i18next,
+  };
+}
