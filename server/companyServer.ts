@@ -1,0 +1,23 @@
+import type { FastifyInstance, FastifyServerOptions } from 'fastify';
+import { mountSignInRoutes } from './auth/signInRoutes';
+import type { Books } from './context';
+import { createHttpServer } from './http/createHttpServer';
+import { mountRoute } from './http/mountRoute';
+import { companyRoutes } from './routes';
+
+export interface ServerOptions extends FastifyServerOptions {
+  clock?: () => Date;
+}
+
+/** Builds one company's server without listening, so that tests run the real one. */
+export function buildCompanyServer(
+  books: Books,
+  { clock = () => new Date(), ...options }: ServerOptions = {},
+): FastifyInstance {
+  const server = createHttpServer(books.db, books.wording, options);
+  mountSignInRoutes(server, books, clock);
+  for (const route of companyRoutes) {
+    mountRoute(server, books, clock, route);
+  }
+  return server;
+}

@@ -1,0 +1,82 @@
+import { LIMITS } from '@installbay/domain/limits';
+import { refusal } from '@installbay/domain/refusals';
+import type { FastifyRequest } from 'fastify';
+import { hash } from 'node:crypto';
+import type { Context } from '../context';
+import { invalid, RefusedError } from './errors';
+
+const SECRET_FIELDS = ['currentPassword', 'newPassword', 'oneTimePassword'];
+
+/**
+ * Does the work once for each `Idempotency-Key`, and replays its reply after that.
+ * The key is written in the work's own transaction, so a refusal stores nothing.
+ */
+export async function runOnce(
+  context: Context,
+  request: FastifyRequest,
+  work: () => Promise<unknown>,
+): Promise<unknown> {
+  const key = request.headers['idempotency-key']?.toString();
+  if (!key) {
+    return work();
+  }
+  if (key.length > LIMITS.nameLength) {
+    throw invalid(
+      'Idempotency-Key',
+      refusal('tooLong', { limit: LIMITS.nameLength }),
+    );
+  }
+  const requestHash = hash(
+    'sha256',
+    withoutSecrets([request.method, request.url, request.body]),
+  );
+  if (!(await claimKey(context, key, requestHash))) {
+    return replay(context, key, requestHash);
+  }
+  const result = await work();
+  await context.db
+    .updateTable('idempotencyKeys')
+    .set({ reply: withoutSecrets(result ?? {}) })
+    .where('staffId', '=', context.staff.id)
+    .where('key', '=', key)
+    .execute();
+  return result;
+}
+
+/** If another request holds the key, this waits until that one commits or rolls back. */
+async function claimKey(
+  { db, staff, now }: Context,
+  key: string,
+  requestHash: string,
+): Promise<boolean> {
+  const claimed = await db
+    .insertInto('idempotencyKeys')
+    .values({ staffId: staff.id, key, requestHash, createdAt: now })
+    .onConflict(taken => taken.doNothing())
+    .returning('key')
+    .executeTakeFirst();
+  return claimed !== undefined;
+}
+
+async function replay(
+  { db, staff }: Context,
+  key: string,
+  requestHash: string,
+): Promise<unknown> {
+  const first = await db
+    .selectFrom('idempotencyKeys')
+    .select(['requestHash', 'reply'])
+    .where('staffId', '=', staff.id)
+    .where('key', '=', key)
+    .executeTakeFirstOrThrow();
+  if (first.requestHash !== requestHash) {
+    throw new RefusedError(422, refusal('alreadySaved'));
+  }
+  return JSON.parse(first.reply ?? '{}');
+}
+
+function withoutSecrets(value: unknown): string {
+  return JSON.stringify(value, (field, content) =>
+    SECRET_FIELDS.includes(field) ? undefined : content,
+  );
+}

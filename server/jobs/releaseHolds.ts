@@ -1,0 +1,26 @@
+import type { Job } from '@installbay/domain/jobs/types';
+import type { Unit } from '@installbay/domain/stock/types';
+import type { Context } from '../context';
+import { lockRows } from '../database/locks';
+
+/** The unit in the technician's hand wins: any other job that booked it loses it. */
+export async function releaseHolds(
+  { db }: Context,
+  job: Job,
+  units: Unit[],
+): Promise<void> {
+  const held = units.filter(unit => unit.heldBy && unit.heldBy.id !== job.id);
+  if (held.length === 0) {
+    return;
+  }
+  // This job is locked with the others, as two technicians may have swapped boxes.
+  await lockRows(db, 'jobs', [job.id, ...held.map(unit => unit.heldBy?.id)]);
+  for (const unit of held) {
+    await db
+      .updateTable('jobs')
+      .set(`${unit.kind}Id`, null)
+      .where(`${unit.kind}Id`, '=', unit.id)
+      .where('status', '=', 'scheduled')
+      .execute();
+  }
+}

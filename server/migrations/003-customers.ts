@@ -1,0 +1,32 @@
+export const customers = `
+  create table customers (
+    id uuid primary key default gen_random_uuid(),
+    name text not null,
+    name_key text not null,
+    phone text not null,
+    phone_digits text not null,
+    email text,
+    address text,
+    created_at timestamptz(3) not null,
+    deleted_at timestamptz(3)
+  );
+  create index on customers (name_key, id);
+  create index on customers using gin (name_key gin_trgm_ops);
+  create index on customers using gin (phone_digits gin_trgm_ops);
+
+  create table vehicles (
+    id uuid primary key default gen_random_uuid(),
+    customer_id uuid not null references customers,
+    plate text not null,
+    plate_key text not null unique,
+    make text not null,
+    model text not null,
+    status text not null check (status in ('pending', 'active', 'removed')),
+    renewal_expiry date,
+    renewal_fee numeric(14, 2) not null check (renewal_fee >= 0),
+    created_at timestamptz(3) not null,
+    check (status <> 'active' or renewal_expiry is not null)
+  );
+  create index on vehicles (customer_id, plate_key, id);
+  create index on vehicles using gin (plate_key gin_trgm_ops);
+`;

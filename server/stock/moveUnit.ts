@@ -1,0 +1,37 @@
+import type { Unit, UnitStatus } from '@installbay/domain/stock/types';
+import type { Context } from '../context';
+import type { StockTables } from './tables';
+
+interface Move {
+  cause: StockTables['movements']['cause'];
+  status: UnitStatus;
+  /** The vehicle that the unit is in afterwards. */
+  vehicleId: string | null;
+  jobId?: string;
+  note?: string;
+}
+
+/** The one way that a status changes, so that every change has its movement. Lock the unit first. */
+export async function moveUnit(
+  { db, staff, now }: Context,
+  unit: Unit,
+  { status, vehicleId, ...record }: Move,
+): Promise<void> {
+  await db
+    .updateTable('units')
+    .set({ status, vehicleId })
+    .where('id', '=', unit.id)
+    .execute();
+  await db
+    .insertInto('movements')
+    .values({
+      ...record,
+      unitId: unit.id,
+      fromStatus: unit.status,
+      toStatus: status,
+      vehicleId: vehicleId ?? unit.vehicleId,
+      staffId: staff.id,
+      createdAt: now,
+    })
+    .execute();
+}
