@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, corners, spacing } from '@/theme';
+import { Row } from '../layout/Flex';
+import { Text } from '../text/Text';
+
+interface Props {
+  label: string;
+  value: string;
+  /** How much of the bar is filled, from 0 to 1. */
+  share: number;
+}
+
+export function Bar({ label, value, share }: Props): ReactElement {
+  const percent = Math.min(Math.max(share, 0), 1) * 100;
+  return (
+    <View accessible style={styles.bar}>
+      <Row>
+        <Text variant="strong" numberOfLines={2} style={styles.label}>
+          {label}
+        </Text>
+        <Text variant="strong">{value}</Text>
+      </Row>
+      <View style={styles.track}>
+        <View style={[styles.fill, { width: `${percent}%` }]} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: spacing.tight },
+  label: { flex: 1 },
+  track: {
+    height: 8,
+    borderRadius: corners.round,
+    backgroundColor: colors.brandTint,
+  },
+  fill: {
+    height: '100%',
+    borderRadius: corners.round,
+    backgroundColor: colors.accent,
+  },
+});

@@ -1,0 +1,82 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing, type Tone } from '@/theme';
+import { Glyph, type IconSource } from '../badges/Glyph';
+import { IconTile } from '../badges/IconTile';
+import { Touchable } from '../buttons/Touchable';
+import { Column, Row } from '../layout/Flex';
+import { Text } from '../text/Text';
+
+export interface RecordRowProps {
+  icon?: IconSource;
+  tone?: Tone;
+  /** In place of an icon, such as a monogram or a time. */
+  leading?: ReactNode;
+  title: string | ReactElement;
+  subtitle?: string | null;
+  /** Pills or figures at the far end. Without any, a row that opens something shows a chevron. */
+  trailing?: ReactNode;
+  /** A control of its own, kept outside the row's target. */
+  control?: ReactNode;
+  onPress?: () => void;
+}
+
+export function RecordRow({
+  icon,
+  tone,
+  leading,
+  title,
+  subtitle,
+  trailing,
+  control,
+  onPress,
+}: RecordRowProps): ReactElement {
+  const content = (
+    <>
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      <Column gap="hair" grows>
+        {typeof title === 'string' ? (
+          <Text variant="heading" numberOfLines={2}>
+            {title}
+          </Text>
+        ) : (
+          title
+        )}
+        {subtitle ? (
+          <Text variant="secondary" numberOfLines={3}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
+      {onPress && !trailing && !control && (
+        <Glyph icon={ChevronRight} color="inputEdge" />
+      )}
+    </>
+  );
+  return (
+    <Row gap="tight">
+      {onPress ? (
+        <Touchable onPress={onPress} style={styles.row}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.row}>{content}</View>
+      )}
+      {control}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.between,
+    minHeight: sizes.target,
+    paddingVertical: 10,
+  },
+  trailing: { alignItems: 'flex-end', gap: spacing.hair, maxWidth: '55%' },
+});

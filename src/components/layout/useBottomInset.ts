@@ -1,0 +1,13 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+export function useIsTab(): boolean {
+  return useContext(BottomTabBarHeightContext) !== undefined;
+}
+
+/** The room to leave for the home bar. On a tab, the tab bar has already left it. */
+export function useBottomInset(): number {
+  const { bottom } = useSafeAreaInsets();
+  return useIsTab() ? 0 : bottom;
+}
