@@ -18,6 +18,7 @@ export type MessageKey = Paths<typeof en>;
 
 /** One company's language and formats, for the server, the slips and the app alike. */
 export interface Wording {
+  locale: string;
   language: Language;
   format: Format;
   t(key: MessageKey, values?: MessageValues): string;
@@ -57,6 +58,7 @@ export function createWording(regional: Regional): Wording {
   }
 
   return {
+    locale: regional.locale,
     language,
     format,
     t,

@@ -1,3 +1,4 @@
+import { codeKey, searchedDigits } from '../text';
 import type { Unit, UnitKind } from './types';
 
 export const UNIT_PATHS: Record<UnitKind, string> = {
@@ -7,6 +8,16 @@ export const UNIT_PATHS: Record<UnitKind, string> = {
 
 export function identifierOf(unit: Unit): string {
   return unit.kind === 'device' ? unit.imei : unit.iccid;
+}
+
+/** A device's serial or a SIM's phone number. */
+export function aliasOf(unit: Unit): string | null {
+  return unit.kind === 'device' ? unit.serial : unit.msisdn;
+}
+
+/** Serials compare without case or spaces, and phone numbers by their digits. */
+export function aliasKey(alias: string): string {
+  return searchedDigits(alias) ?? codeKey(alias);
 }
 
 /** A device's model or a SIM's operator. */
@@ -19,5 +30,7 @@ export function groupIdentifier(identifier: string): string {
   if (identifier.length === 15) {
     return identifier.replace(/^(\d{2})(\d{6})(\d{6})/, '$1 $2 $3 ');
   }
-  return identifier.replace(/(\d{4})(?=\d)/g, '$1 ');
+  return identifier.length < 19
+    ? identifier
+    : identifier.replace(/(\d{4})(?=\d)/g, '$1 ');
 }

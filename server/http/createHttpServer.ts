@@ -48,7 +48,7 @@ export function createHttpServer<Schema>(
     throw notFound();
   });
   server.addHook('onRoute', route => {
-    if (!route.config?.allow) {
+    if (route.method !== 'OPTIONS' && !route.config?.allow) {
       throw new Error(`${route.method} ${route.url} declares no permission`);
     }
   });

@@ -3,18 +3,13 @@ import type { Page } from '@installbay/domain/paging';
 import { readCode } from '@installbay/domain/stock/codes';
 import type { LookUp, UnitFilter } from '@installbay/domain/stock/schemas';
 import type { Unit, UnitKind } from '@installbay/domain/stock/types';
-import { codeKey, searchedDigits } from '@installbay/domain/text';
+import { aliasKey } from '@installbay/domain/stock/labels';
 import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
 import type { Context } from '../context';
 import { readPage } from '../database/paging';
 import { containing } from '../database/search';
 import type { Tables } from '../database/tables';
 import { selectUnits, toUnit } from './unitRows';
-
-/** Serials compare without case or spaces, and phone numbers by their digits. */
-export function aliasKey(alias: string): string {
-  return searchedDigits(alias) ?? codeKey(alias);
-}
 
 export function unitMatches(search: string): Expression<SqlBool> {
   const where = expressionBuilder<Tables, 'units'>();

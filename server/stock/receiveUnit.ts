@@ -1,10 +1,10 @@
 import { whereabouts } from '@installbay/domain/stock/availability';
+import { aliasKey } from '@installbay/domain/stock/labels';
 import type { DeviceInput, SimInput } from '@installbay/domain/stock/schemas';
 import type { Unit, UnitKind } from '@installbay/domain/stock/types';
 import { nameKey } from '@installbay/domain/text';
 import type { Context } from '../context';
 import { conflict } from '../http/errors';
-import { aliasKey } from './queries';
 import { selectUnits, toUnit, type UnitRow } from './unitRows';
 
 type NewUnit = Pick<UnitRow, 'kind' | 'identifier' | 'alias' | 'product'>;

@@ -10,6 +10,8 @@ export const jobRefusals = {
   jobCancelled: '{{job}} was cancelled by {{person}}',
   unitNeeded_device: 'Scan or type the device to complete this install',
   unitNeeded_sim: 'Scan or type the SIM to complete this install',
+  unitUnpicked: 'Pick a unit that is in stock, or clear this field',
+  unitUnchecked: 'No connection – try again',
   expiryAlreadySet:
     '{{plate}} already renews on {{expiry, day}}. Use that date, or change its expiry first.',
 };

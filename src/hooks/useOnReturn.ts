@@ -1,0 +1,15 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+/** Runs each time the app comes back to the front. */
+export function useOnReturn(callback: () => void): void {
+  const onReturn = useEffectEvent(callback);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'active') {
+        onReturn();
+      }
+    });
+    return () => subscription.remove();
+  }, []);
+}

@@ -1,0 +1,6 @@
+export const vehicles = {
+  vehicle: 'Vehicle',
+  searchHint: 'Plate',
+  emptyTitle: 'No vehicles yet',
+  emptyMessage: 'Add a vehicle to book its install.',
+};

@@ -1,0 +1,64 @@
+import { companyCode } from '@installbay/domain/company';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
+import {
+  BrandScreen,
+  Button,
+  Card,
+  Glyph,
+  RECORD_ICONS,
+  SaveProblem,
+  TextField,
+} from '@/components';
+import { useForm } from '@/hooks/useForm';
+import { sessionService } from '@/services/session.service';
+import { useStoreDispatch } from '@/store/hooks';
+import { companyChosen } from '@/store/session.slice';
+import { Masthead } from './Masthead';
+
+const schema = v.object({ code: companyCode });
+
+export function CompanyCodeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useStoreDispatch();
+  const form = useForm({
+    initialValues: { code: '' },
+    schema,
+    endpoint: sessionService.findCompany,
+    toRequest: ({ code }) => code,
+    onSaved: company => dispatch(companyChosen(company)),
+  });
+  const code = form.field('code');
+  // The registry speaks only English, so this refusal is worded here.
+  const isUnknown =
+    form.failure?.kind === 'refused' && form.failure.status === 404;
+
+  return (
+    <BrandScreen>
+      <Masthead line={t('access.tagline')} />
+      <Card isRaised>
+        <TextField
+          {...code}
+          error={isUnknown ? t('refusals.unknownCompany') : code.error}
+          label={t('access.companyCode')}
+          placeholder={t('access.companyCodeHint')}
+          keyboard="code"
+          before={<Glyph icon={RECORD_ICONS.customer} />}
+          enterKeyHint="go"
+          onSubmitEditing={form.submit}
+        />
+        {!isUnknown && (
+          <SaveProblem failure={form.failure} onRetry={form.submit} />
+        )}
+        <Button
+          label={t('access.continue')}
+          icon={ArrowRight}
+          isBusy={form.isSaving}
+          onPress={form.submit}
+        />
+      </Card>
+    </BrandScreen>
+  );
+}

@@ -1,0 +1,4 @@
+export type AccessRoutes = {
+  CompanyCode: undefined;
+  SignIn: undefined;
+};

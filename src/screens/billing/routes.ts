@@ -1,0 +1,9 @@
+import type { Choice } from '@/components';
+
+export type BillingRoutes = {
+  InvoiceList: { status?: 'unpaid' } | undefined;
+  Invoice: { id: string };
+  NewInvoice: { customer?: Choice } | undefined;
+  Payment: { id: string };
+  NewPayment: { invoiceId: string } | { vehicleId: string };
+};

@@ -1,0 +1,128 @@
+import type { Day, Instant } from '@installbay/domain/days';
+import type { Completion } from '@installbay/domain/jobs/schemas';
+import type {
+  JobDetail,
+  JobType,
+  PartOutcome,
+} from '@installbay/domain/jobs/types';
+import { refusal } from '@installbay/domain/refusals';
+import { UNIT_KINDS, type Unit } from '@installbay/domain/stock/types';
+import type { FieldRefusals } from '@installbay/domain/validation';
+import type { Choice } from '@/components';
+
+/** What a device or SIM field holds. A code read with no signal is `unchecked`. */
+export type UnitEntry =
+  | { state: 'typed'; text: string }
+  | { state: 'unchecked'; text: string }
+  | { state: 'picked'; unit: Unit };
+
+export const NO_UNIT: UnitEntry = { state: 'typed', text: '' };
+
+export interface JobValues {
+  type: JobType;
+  customer: Choice | null;
+  vehicle: Choice | null;
+  technician: Choice | null;
+  scheduledAt: Instant;
+  notes: string;
+  device: UnitEntry;
+  sim: UnitEntry;
+  alreadyFitted: boolean;
+  renewalExpiry: Day;
+  deviceOutcome: PartOutcome;
+  simOutcome: PartOutcome;
+  deviceScanned: boolean;
+  simScanned: boolean;
+}
+
+export const BLANK_JOB: Omit<JobValues, 'scheduledAt'> = {
+  type: 'install',
+  customer: null,
+  vehicle: null,
+  technician: null,
+  notes: '',
+  device: NO_UNIT,
+  sim: NO_UNIT,
+  alreadyFitted: false,
+  renewalExpiry: '',
+  deviceOutcome: 'good',
+  simOutcome: 'good',
+  deviceScanned: false,
+  simScanned: false,
+};
+
+/** Who and what a job is for, as the form's pickers hold them. */
+export function choicesOf(
+  job: JobDetail,
+): Record<'customer' | 'vehicle' | 'technician', Choice> {
+  return {
+    customer: { id: job.customerId, name: job.customerName },
+    vehicle: { id: job.vehicleId, name: job.plate },
+    technician: { id: job.technicianId, name: job.technicianName },
+  };
+}
+
+export function valuesOf(job: JobDetail): JobValues {
+  return {
+    ...BLANK_JOB,
+    ...choicesOf(job),
+    type: job.type,
+    scheduledAt: job.scheduledAt,
+    notes: job.notes,
+    device: job.device ? { state: 'picked', unit: job.device } : NO_UNIT,
+    sim: job.sim ? { state: 'picked', unit: job.sim } : NO_UNIT,
+    renewalExpiry: job.renewalExpiry ?? '',
+  };
+}
+
+export function pickedUnit(entry: UnitEntry): Unit | null {
+  return entry.state === 'picked' ? entry.unit : null;
+}
+
+export function toBooking(values: JobValues): object {
+  return {
+    type: values.type,
+    customerId: values.customer?.id,
+    vehicleId: values.vehicle?.id,
+    technicianId: values.technician?.id,
+    scheduledAt: values.scheduledAt,
+    deviceId: pickedUnit(values.device)?.id,
+    simId: pickedUnit(values.sim)?.id,
+    notes: values.notes,
+  };
+}
+
+export function toCompletion(values: JobValues): Completion {
+  const { notes, scheduledAt, deviceOutcome, simOutcome, alreadyFitted } =
+    values;
+  const visit = { notes, scheduledAt, technicianId: values.technician?.id };
+  if (values.type === 'removal') {
+    return { ...visit, deviceOutcome, simOutcome };
+  }
+  return {
+    ...visit,
+    deviceId: pickedUnit(values.device)?.id,
+    simId: pickedUnit(values.sim)?.id,
+    alreadyFitted,
+    renewalExpiry: alreadyFitted ? values.renewalExpiry : undefined,
+  };
+}
+
+/** A code that names no unit yet must not be dropped in silence. */
+export function unsettledUnits(
+  values: JobValues,
+  { areNeeded }: { areNeeded: boolean },
+): FieldRefusals {
+  const refusals: FieldRefusals = {};
+  for (const kind of values.type === 'install' ? UNIT_KINDS : []) {
+    const entry = values[kind];
+    if (entry.state === 'unchecked') {
+      refusals[kind] = refusal('unitUnchecked');
+    } else if (entry.state === 'typed' && entry.text.trim() !== '') {
+      refusals[kind] = refusal('unitUnpicked');
+    } else if (entry.state === 'typed' && areNeeded) {
+      refusals[kind] = refusal('unitNeeded', { context: kind });
+    }
+  }
+  return refusals;
+}

@@ -1,0 +1,4 @@
+export type RenewalRoutes = {
+  RenewalList: { state?: 'due' | 'overdue' } | undefined;
+  Renewal: { vehicleId: string };
+};

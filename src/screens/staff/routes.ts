@@ -1,0 +1,3 @@
+export type StaffRoutes = {
+  StaffList: undefined;
+};

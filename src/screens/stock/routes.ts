@@ -1,0 +1,8 @@
+import type { UnitKind, UnitStatus } from '@installbay/domain/stock/types';
+
+export type StockRoutes = {
+  StockList: { kind?: UnitKind; status?: UnitStatus } | undefined;
+  Unit: { kind: UnitKind; id: string };
+  Receive: { kind?: UnitKind } | undefined;
+  StockLevels: { onlyLow?: boolean } | undefined;
+};

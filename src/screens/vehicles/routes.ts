@@ -1,0 +1,3 @@
+export type VehicleRoutes = {
+  Vehicle: { id: string };
+};

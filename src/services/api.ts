@@ -1,0 +1,85 @@
+import type { Page } from '@installbay/domain/paging';
+import type { UnknownAction } from '@reduxjs/toolkit';
+import {
+  createApi,
+  type EndpointBuilder,
+  type InfiniteQueryDefinition,
+  type MutationDefinition,
+  type QueryDefinition,
+} from '@reduxjs/toolkit/query/react';
+import { sendRequest, type ApiRequest } from './client';
+
+/** Every read is `Data` and every write refreshes it, so no screen can be forgotten. */
+type Tag = 'Data' | 'Me';
+
+export type Client = typeof sendRequest;
+type Builder = EndpointBuilder<Client, Tag, 'api'>;
+export type Cursor = string | null;
+
+export interface Write<Input> {
+  input: Input;
+  idempotencyKey?: string;
+}
+
+export function readKey(endpointName: string, argument: unknown): string {
+  return `${endpointName}(${JSON.stringify(argument)})`;
+}
+
+export const api = createApi({
+  baseQuery: sendRequest,
+  tagTypes: ['Data', 'Me'],
+  refetchOnMountOrArgChange: true,
+  serializeQueryArgs: ({ endpointName, queryArgs }) =>
+    readKey(endpointName, queryArgs),
+  endpoints: () => ({}),
+});
+
+export function refreshEverything(): UnknownAction {
+  return api.util.invalidateTags(['Data', 'Me']);
+}
+
+/** An endpoint for `useRead`. */
+export function read<Result, Argument>(
+  build: Builder,
+  request: (argument: Argument) => ApiRequest,
+): QueryDefinition<Argument, Client, Tag, Result, 'api'> {
+  return build.query<Result, Argument>({
+    query: request,
+    providesTags: ['Data'],
+  });
+}
+
+/** An endpoint for `useList`. */
+export function list<Result extends Page<unknown>, Filter>(
+  build: Builder,
+  request: (filter: Filter) => ApiRequest,
+): InfiniteQueryDefinition<Filter, Cursor, Client, Tag, Result, 'api'> {
+  return build.infiniteQuery<Result, Filter, Cursor>({
+    infiniteQueryOptions: {
+      initialPageParam: null,
+      getNextPageParam: page => page.nextCursor,
+    },
+    query({ queryArg, pageParam }) {
+      const { url, params } = request(queryArg);
+      return { url, params: { ...params, cursor: pageParam } };
+    },
+    providesTags: ['Data'],
+  });
+}
+
+/** An endpoint for `useSave` and `useForm`. */
+export function write<Result, Input>(
+  build: Builder,
+  request: (input: Input) => ApiRequest,
+): MutationDefinition<Write<Input>, Client, Tag, Result, 'api'> {
+  return build.mutation<Result, Write<Input>>({
+    query: ({ input, idempotencyKey }) => ({
+      data: {},
+      ...request(input),
+      idempotencyKey,
+    }),
+    // A refusal refreshes too, as it often means that the screen was out of date.
+    invalidatesTags: (_result, failure) =>
+      failure?.kind === 'unreachable' ? [] : ['Data'],
+  });
+}
