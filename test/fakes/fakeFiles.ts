@@ -1,0 +1,29 @@
+import type { Files } from '@/platform/types';
+import { clientFor } from '../support/client';
+
+/** Really downloads, into memory. */
+export function fakeFiles() {
+  const saved = new Map<string, Buffer>();
+  const opened: string[] = [];
+  const shared: string[] = [];
+
+  const adapter: Files = {
+    async download({ url, token, name, type }) {
+      const { status, headers, body } = await clientFor(url, token).get('');
+      if (status !== 200 || !headers.get('content-type').startsWith(type)) {
+        return { status, body };
+      }
+      saved.set(name, body);
+      return { file: { path: name, type } };
+    },
+    async open(file) {
+      opened.push(file.path);
+    },
+    async share(file) {
+      shared.push(file.path);
+    },
+    removeAll: async () => saved.clear(),
+  };
+
+  return { adapter, saved, opened, shared };
+}

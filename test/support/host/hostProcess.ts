@@ -1,0 +1,13 @@
+import { TestHost } from './TestHost';
+
+// React Native's Jest preset picks the browser builds of server libraries, so app tests call the host over IPC.
+const host = new TestHost();
+
+process.on('message', async ({ id, method, parameters }) => {
+  try {
+    process.send({ id, result: await host[method](...parameters) });
+  } catch (error) {
+    process.send({ id, error: error.stack });
+  }
+});
+process.on('disconnect', () => process.exit());
