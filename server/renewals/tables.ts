@@ -1,4 +1,5 @@
 import type { Day, Instant } from '@installbay/domain/days';
+import type { FollowUpOutcome } from '@installbay/domain/renewals/types';
 import type { Generated } from 'kysely';
 
 interface VehicleEntry {
@@ -13,7 +14,7 @@ interface VehicleEntry {
 export interface RenewalTables {
   followUps: VehicleEntry & {
     note: string;
-    outcome: 'promised' | 'refused' | 'unreachable' | 'other';
+    outcome: FollowUpOutcome;
     nextDate: Day | null;
   };
   /** Changes made by hand. A payment records its own. */

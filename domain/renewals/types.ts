@@ -1,0 +1,50 @@
+import type { Day, Instant } from '../days';
+import type { Money } from '../money';
+import type { Page } from '../paging';
+import type { VehicleStatus } from '../vehicles/types';
+
+export const QUEUE_STATES = ['due', 'overdue'] as const;
+export type QueueState = (typeof QUEUE_STATES)[number];
+
+export const FOLLOW_UP_OUTCOMES = [
+  'promised',
+  'refused',
+  'unreachable',
+  'other',
+] as const;
+export type FollowUpOutcome = (typeof FOLLOW_UP_OUTCOMES)[number];
+
+export interface FollowUp {
+  id: string;
+  vehicleId: string;
+  staffId: string;
+  staffName: string;
+  note: string;
+  outcome: FollowUpOutcome;
+  nextDate: Day | null;
+  createdAt: Instant;
+}
+
+/** A vehicle, as the people who chase its fee see it. */
+export interface Renewal {
+  /** The vehicle's id. */
+  id: string;
+  plate: string;
+  make: string;
+  model: string;
+  status: VehicleStatus;
+  renewalExpiry: Day | null;
+  renewalFee: Money;
+  customerId: string;
+  customerName: string;
+  customerPhone: string;
+  customerDeletedAt: Instant | null;
+  lastFollowUp: Pick<FollowUp, 'outcome' | 'nextDate' | 'createdAt'> | null;
+}
+
+export type QueueTotals = Record<QueueState, { count: number; fees: Money }>;
+
+export interface RenewalPage extends Page<Renewal> {
+  /** Of everything that matches the search, on both tabs. */
+  totals: QueueTotals;
+}
