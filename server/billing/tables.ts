@@ -1,3 +1,8 @@
+import type {
+  InvoiceLine,
+  InvoiceStatus,
+  PaymentMethod,
+} from '@installbay/domain/billing/types';
 import type { Day, Instant } from '@installbay/domain/days';
 import type { Money } from '@installbay/domain/money';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
@@ -7,9 +12,7 @@ export interface BillingTables {
     id: Generated<string>;
     number: string;
     customerId: string;
-    lines: JSONColumnType<
-      { description: string; qty: number; unitPrice: Money }[]
-    >;
+    lines: JSONColumnType<InvoiceLine[]>;
     taxPct: string;
     total: Money;
     paid: Generated<Money>;
@@ -19,17 +22,18 @@ export interface BillingTables {
     voidedAt: Instant | null;
     voidedBy: string | null;
     voidReason: string | null;
-    status: GeneratedAlways<'open' | 'partial' | 'paid' | 'void'>;
+    status: GeneratedAlways<InvoiceStatus>;
     /** Zero once paid or void. */
     balance: GeneratedAlways<Money>;
   };
   payments: {
     id: Generated<string>;
+    number: string;
     customerId: string;
     invoiceId: string | null;
     vehicleId: string | null;
     amount: Money;
-    method: 'cash' | 'bank' | 'card' | 'mobile';
+    method: PaymentMethod;
     paidAt: Instant;
     reference: string;
     recordedBy: string;

@@ -1,9 +1,12 @@
 import type { Database } from '../database/connect';
 
+/** Jobs, invoices and receipts are each numbered from 1. */
+type Series = 'JOB' | 'INV' | 'RCT';
+
 /** A counter row rolls back with its transaction, so unlike a sequence it leaves no gaps. */
 export async function nextNumber(
   db: Database,
-  prefix: 'JOB' | 'INV',
+  prefix: Series,
 ): Promise<string> {
   const { value } = await db
     .insertInto('counters')
@@ -19,10 +22,7 @@ export async function nextNumber(
 }
 
 /** Reads `412`, `job 412` or `JOB-0412` as `JOB-0412`. Anything else is no such number. */
-export function searchedNumber(
-  prefix: 'JOB' | 'INV',
-  search: string,
-): string | null {
+export function searchedNumber(prefix: Series, search: string): string | null {
   const digits = search.match(
     new RegExp(`^(?:${prefix})?[\\s#-]*(\\d{1,9})$`, 'i'),
   )?.[1];

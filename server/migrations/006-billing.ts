@@ -30,9 +30,12 @@ export const billing = `
   create index on invoices (status, created_at, id);
   create index on invoices (customer_id, created_at, id);
   create index on invoices (customer_id) include (balance) where balance > 0;
+  create index on invoices (created_at, id) where balance > 0;
+  create index on invoices (due_date, id) where balance > 0;
 
   create table payments (
     id uuid primary key default gen_random_uuid(),
+    number text not null unique,
     customer_id uuid not null references customers,
     invoice_id uuid references invoices,
     vehicle_id uuid references vehicles,
@@ -53,4 +56,5 @@ export const billing = `
   create index on payments (customer_id, paid_at, id);
   create index on payments (vehicle_id, paid_at, id);
   create index on payments (invoice_id);
+  create index on payments (upper(reference));
 `;

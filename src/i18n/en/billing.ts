@@ -1,1 +1,5 @@
-export const billing = {};
+export const billing = {
+  daysLate_one: '{{count, number}} day late',
+  daysLate_other: '{{count, number}} days late',
+  reversed: 'Reversed',
+};
