@@ -25,6 +25,38 @@ export function can(
   return wanted.some(permission => holder.permissions.includes(permission));
 }
 
+/** All that each permission's screens read, so that no role reaches one that cannot load. */
+const NEEDS: Record<Permission, Permission[]> = {
+  'jobs.work': ['customers.view', 'stock.view'],
+  'jobs.assign': ['customers.view', 'stock.view'],
+  'stock.view': [],
+  'stock.receive': ['stock.view'],
+  'stock.write': ['stock.view'],
+  'customers.view': [],
+  'customers.write': ['customers.view'],
+  'renewals.work': ['customers.view'],
+  'billing.view': ['customers.view'],
+  'billing.write': ['billing.view', 'customers.view'],
+  'reports.view': [],
+  'staff.admin': [],
+};
+
+/** The permissions and those that they need, each once, in the order of `PERMISSIONS`. */
+export function withNeeded(permissions: Permission[]): Permission[] {
+  const wanted = permissions.flatMap(held => [held, ...NEEDS[held]]);
+  return PERMISSIONS.filter(permission => wanted.includes(permission));
+}
+
+/** Ticking a permission ticks those that it needs. Unticking it unticks those that need it. */
+export function togglePermission(
+  permissions: Permission[],
+  toggled: Permission,
+): Permission[] {
+  return permissions.includes(toggled)
+    ? permissions.filter(held => !withNeeded([held]).includes(toggled))
+    : withNeeded([...permissions, toggled]);
+}
+
 export const STARTING_ROLE_KEYS = [
   'admin',
   'office',

@@ -23,6 +23,25 @@ export interface Staff {
   mustChangePassword: boolean;
 }
 
+export interface RoleSummary extends Role {
+  /** Everyone who holds it, active or not. */
+  staffCount: number;
+}
+
+export interface StaffMember extends Staff {
+  roleName: string;
+  permissions: Permission[];
+}
+
+export interface StaffDetail extends StaffMember {
+  scheduledJobCount: number;
+}
+
+export interface StaffWithPassword extends StaffDetail {
+  /** It is never stored, so a replayed reply comes without it. */
+  oneTimePassword?: string;
+}
+
 export interface Me {
   staff: Staff;
   role: Role;

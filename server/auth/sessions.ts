@@ -36,6 +36,19 @@ export async function closeSession(
     .execute();
 }
 
+/** Signs a person out everywhere, but for the one sign-in that `keptAuthorization` holds. */
+export async function closeSessionsOf(
+  db: Database,
+  staffId: string,
+  keptAuthorization?: string,
+): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('staffId', '=', staffId)
+    .where('tokenHash', '!=', tokenHashIn(keptAuthorization))
+    .execute();
+}
+
 /** Read on every request, so that a change of role or a deactivation holds at once. */
 export async function findSignedInPerson(
   db: Database,

@@ -1,12 +1,19 @@
-import { signInSchema } from '@installbay/domain/staff/schemas';
+import {
+  passwordChangeSchema,
+  signInSchema,
+} from '@installbay/domain/staff/schemas';
 import type { FastifyInstance } from 'fastify';
-import type { Books } from '../context';
+import { contextFor, inTransaction, type Books } from '../context';
 import { OPEN_TO_ANYONE } from '../http/createHttpServer';
 import { parseOrRefuse } from '../http/errors';
-import { closeSession } from './sessions';
+import { changePassword } from './changePassword';
+import { closeSession, findSignedInPerson } from './sessions';
 import { signIn } from './signIn';
 
-/** The two routes that work without a valid sign-in. */
+/**
+ * The routes that open and close sign-ins. They ignore an idempotency key: no password is
+ * stored with one, so a replay could confirm a password other than the one that was saved.
+ */
 export function mountSignInRoutes(
   server: FastifyInstance,
   books: Books,
@@ -19,4 +26,16 @@ export function mountSignInRoutes(
     await closeSession(books.db, request.headers.authorization);
     return {};
   });
+  server.post(
+    '/auth/password',
+    { config: { allow: 'newStaff' } },
+    async ({ headers: { authorization }, body }) => {
+      const now = clock();
+      const person = await findSignedInPerson(books.db, authorization, now);
+      const change = parseOrRefuse(passwordChangeSchema, body ?? {});
+      return inTransaction(contextFor(books, person, now), context =>
+        changePassword(context, authorization, change),
+      );
+    },
+  );
 }

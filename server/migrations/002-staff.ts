@@ -19,6 +19,8 @@ export const staff = `
     password_hash text not null,
     must_change_password boolean not null
   );
+  create index on staff (name_key, id);
+  create index on staff (role_id);
 
   create table sessions (
     token_hash text primary key,

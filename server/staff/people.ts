@@ -1,14 +1,12 @@
-import type { Role, Staff } from '@installbay/domain/staff/types';
+import type { StaffMember } from '@installbay/domain/staff/types';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Person } from '../context';
 import type { Database } from '../database/connect';
 import type { Tables } from '../database/tables';
 
-type PersonRow = Staff & { roleName: string; permissions: Role['permissions'] };
-
 export function selectPeople(
   db: Database,
-): SelectQueryBuilder<Tables, 'staff' | 'roles', PersonRow> {
+): SelectQueryBuilder<Tables, 'staff' | 'roles', StaffMember> {
   return db
     .selectFrom('staff')
     .innerJoin('roles', 'roles.id', 'staff.roleId')
@@ -31,7 +29,7 @@ export function toPerson({
   roleName,
   permissions,
   ...staff
-}: PersonRow): Person {
+}: StaffMember): Person {
   return { staff, role: { id: staff.roleId, name: roleName, permissions } };
 }
 
