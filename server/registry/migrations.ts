@@ -10,4 +10,16 @@ export const registryMigrations = {
       time_zone text not null
     );
   `,
+  '002-quote-requests': `
+    create table quote_requests (
+      id uuid primary key default gen_random_uuid(),
+      company text not null,
+      contact text not null,
+      fleet_size integer not null check (fleet_size > 0),
+      country text not null,
+      created_at timestamptz(3) not null,
+      request_hash text not null unique
+    );
+    create index on quote_requests (created_at);
+  `,
 };

@@ -1,8 +1,15 @@
 import type { Company } from '@installbay/domain/company';
-import type { Kysely } from 'kysely';
+import type { Instant } from '@installbay/domain/days';
+import type { QuoteInput } from '@installbay/domain/quotes/schemas';
+import type { Generated, Kysely } from 'kysely';
 
 export interface RegistryTables {
   companies: Company;
+  quoteRequests: QuoteInput & {
+    id: Generated<string>;
+    createdAt: Instant;
+    requestHash: string;
+  };
 }
 
 export type RegistryDatabase = Kysely<RegistryTables>;
