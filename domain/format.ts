@@ -18,6 +18,8 @@ export interface Format {
   shortDay(day: Day): string;
   /** January 2027 */
   month(day: Day): string;
+  /** Jan */
+  shortMonth(day: Day): string;
   /** 10:30, on the company's clock */
   time(instant: Instant): string;
   /** 7 Jan 2027, 10:30, on the company's clock */
@@ -57,6 +59,7 @@ export function createFormat({ locale, currency, timeZone }: Regional): Format {
     day: dates({ ...DAY, timeZone: 'UTC' }),
     shortDay: dates({ ...SHORT_DAY, timeZone: 'UTC' }),
     month: dates({ month: 'long', year: 'numeric', timeZone: 'UTC' }),
+    shortMonth: dates({ month: 'short', timeZone: 'UTC' }),
     time: dates({ ...TIME, timeZone }),
     dayAndTime: dates({ ...DAY, ...TIME, timeZone }),
   };

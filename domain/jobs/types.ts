@@ -38,6 +38,9 @@ export interface Job {
   alreadyFitted: boolean;
   deviceOutcome: PartOutcome | null;
   simOutcome: PartOutcome | null;
+  /** With `expirySet`, what an undo puts back. */
+  vehicleStatusBefore: VehicleStatus | null;
+  expirySet: Day | null;
   /** Stays set on a job that was completed and then undone. */
   completedAt: Instant | null;
   completedByName: string | null;
@@ -48,7 +51,7 @@ export interface Job {
 
 export interface JobMove {
   unitId: string;
-  fromStatus: UnitStatus | null;
+  fromStatus: UnitStatus;
   toStatus: UnitStatus;
 }
 

@@ -11,9 +11,16 @@ export async function cancelJob(
   id: string,
   reason: string,
 ): Promise<JobDetail> {
-  const { db, staff, now } = context;
   refuseIf(whyNotChange(await lockJob(context, id)));
+  return markCancelled(context, id, reason);
+}
 
+export async function markCancelled(
+  context: Context,
+  id: string,
+  reason: string,
+): Promise<JobDetail> {
+  const { db, staff, now } = context;
   await db
     .updateTable('jobs')
     .set({

@@ -1,6 +1,7 @@
 import type { Job, JobDetail, JobMove } from '@installbay/domain/jobs/types';
 import type { Money } from '@installbay/domain/money';
 import { can } from '@installbay/domain/permissions';
+import type { NotNull } from 'kysely';
 import type { Context } from '../context';
 import { getPerson } from '../staff/people';
 import { getUnit } from '../stock/queries';
@@ -29,6 +30,7 @@ function listMoves({ db }: Context, job: Job): Promise<JobMove[]> {
     .where('jobId', '=', job.id)
     .where('cause', '=', job.type)
     .orderBy('position')
+    .$narrowType<{ fromStatus: NotNull }>()
     .execute();
 }
 

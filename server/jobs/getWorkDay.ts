@@ -1,17 +1,16 @@
-import { firstDayOf } from '@installbay/domain/days';
 import { isLate } from '@installbay/domain/jobs/rules';
 import type { Job, WorkDay } from '@installbay/domain/jobs/types';
 import { LIMITS } from '@installbay/domain/limits';
-import { sql } from 'kysely';
+import { listCommissionMonths } from '../commissions/queries';
 import type { Context } from '../context';
 import { endOfDay, startOfDay } from '../database/dayBounds';
 import { selectJobs } from './queries';
 
 export async function getWorkDay(context: Context): Promise<WorkDay> {
   const { today, company } = context;
-  const [jobs, month] = await Promise.all([
+  const [jobs, [month]] = await Promise.all([
     listJobsUpToToday(context),
-    sumThisMonth(context),
+    listCommissionMonths(context, context.staff.id, 1),
   ]);
   const toDo = jobs.filter(job => job.status === 'scheduled');
   const late = toDo.filter(job => isLate(job, today, company.timeZone));
@@ -24,7 +23,8 @@ export async function getWorkDay(context: Context): Promise<WorkDay> {
     late: late.length,
     nextJob: nextJob ?? null,
     jobs: jobs.slice(-LIMITS.pageRows),
-    ...month,
+    monthCommission: month?.total ?? '0.00',
+    monthInstalls: month?.installs ?? 0,
   };
 }
 
@@ -54,29 +54,4 @@ function findFirstScheduled(context: Context): Promise<Job | undefined> {
     .orderBy('jobs.datedAt')
     .limit(1)
     .executeTakeFirst();
-}
-
-function sumThisMonth({
-  db,
-  staff,
-  today,
-  company,
-}: Context): Promise<Pick<WorkDay, 'monthCommission' | 'monthInstalls'>> {
-  return db
-    .selectFrom('commissions')
-    .leftJoin('jobs', 'jobs.id', 'commissions.sourceId')
-    .select(({ fn }) => [
-      sql<string>`coalesce(sum(amount), 0.00)`.as('monthCommission'),
-      fn
-        .countAll<number>()
-        .filterWhere('jobs.status', '=', 'completed')
-        .as('monthInstalls'),
-    ])
-    .where('commissions.staffId', '=', staff.id)
-    .where(
-      'commissions.createdAt',
-      '>=',
-      startOfDay(firstDayOf('month', today), company.timeZone),
-    )
-    .executeTakeFirstOrThrow();
 }

@@ -53,6 +53,8 @@ export function selectJobs({ db, staff, role }: Context): JobQuery {
       'jobs.alreadyFitted',
       'jobs.deviceOutcome',
       'jobs.simOutcome',
+      'jobs.vehicleStatusBefore',
+      'jobs.expirySet',
       'jobs.completedAt',
       staffName('jobs.completedBy').as('completedByName'),
       'jobs.cancelledAt',

@@ -14,6 +14,7 @@ import { editJob } from './editJob';
 import { getJobDetail } from './getJobDetail';
 import { listJobs } from './queries';
 import { listTechnicians } from './technicians';
+import { undoJob } from './undoJob';
 
 export const jobRoutes: Route[] = [
   route({
@@ -58,6 +59,13 @@ export const jobRoutes: Route[] = [
     allow: JOB_PERMISSIONS,
     input: reasonSchema,
     handle: (context, { id, input }) => cancelJob(context, id, input.reason),
+  }),
+  route({
+    method: 'POST',
+    path: '/jobs/:id/undo',
+    allow: ['staff.admin'],
+    input: reasonSchema,
+    handle: (context, { id, input }) => undoJob(context, id, input.reason),
   }),
   route({
     method: 'GET',

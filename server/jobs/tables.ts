@@ -26,7 +26,6 @@ export interface JobTables {
     alreadyFitted: Generated<boolean>;
     deviceOutcome: PartOutcome | null;
     simOutcome: PartOutcome | null;
-    /** With `expirySet`, what an undo needs to put the vehicle back. */
     vehicleStatusBefore: VehicleStatus | null;
     expirySet: Day | null;
     cancelledAt: Instant | null;

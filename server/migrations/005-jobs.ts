@@ -51,4 +51,5 @@ export const jobs = `
   );
   create index on commissions (staff_id, created_at, id);
   create index on commissions (created_at, id);
+  create index on commissions (source_id) where taken_back;
 `;

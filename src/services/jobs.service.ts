@@ -41,6 +41,10 @@ export const jobsService = api.injectEndpoints({
         data,
       }),
     ),
+    undoJob: write<JobDetail, ReasonInput & { id: string }>(
+      build,
+      ({ id, ...data }) => ({ method: 'POST', url: `/jobs/${id}/undo`, data }),
+    ),
     cancelJob: write<JobDetail, ReasonInput & { id: string }>(
       build,
       ({ id, ...data }) => ({

@@ -8,6 +8,10 @@ export const jobRefusals = {
   notATechnician: '{{person}} cannot be given jobs. Choose a technician.',
   jobCompleted: '{{job}} was already completed by {{person}}',
   jobCancelled: '{{job}} was cancelled by {{person}}',
+  jobNotCompleted: '{{job}} is not completed, so there is nothing to undo',
+  vehicleHasLaterJob:
+    '{{plate}} has a later job, {{job}}. Cancel or undo that one first.',
+  vehicleChangedSince: 'The status of {{plate}} has changed since this job',
   unitNeeded_device: 'Scan or type the device to complete this install',
   unitNeeded_sim: 'Scan or type the SIM to complete this install',
   unitUnpicked: 'Pick a unit that is in stock, or clear this field',

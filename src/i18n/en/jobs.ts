@@ -75,6 +75,18 @@ export const jobs = {
   cancelled: '{{job}} cancelled',
   bookAgain: 'Book again',
 
+  undo: {
+    action: 'Undo job',
+    hint: 'Puts the stock, the vehicle and the commission back',
+    title: 'Undo {{job}}?',
+    expiryCleared: 'Cleared',
+    takenBackFrom: 'Taken back from {{name}}',
+    done: '{{job}} undone',
+    blockedTitle: '{{job}} cannot be undone',
+    blockedDetail:
+      'Things are no longer as this job left them. Take back the later change first.',
+  },
+
   record: {
     moved: 'What moved',
     scheduled: 'Scheduled for',
@@ -105,7 +117,6 @@ export const jobs = {
     todaysJobs: 'Today’s jobs',
     nothingToday: 'Nothing booked for today',
     nothingTodayHint: 'Book a job, or pull down to check again',
-    myCommission: 'My commission',
     installsIn_one: '{{count}} install in {{month}}',
     installsIn_other: '{{count}} installs in {{month}}',
   },

@@ -8,23 +8,14 @@ import {
   type Unit,
   type UnitStatus,
 } from '@installbay/domain/stock/types';
-import { makeAndModel } from '@installbay/domain/vehicles/labels';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Change,
-  ConfirmSheet,
-  Fact,
-  RECORD_ICONS,
-  RecordRow,
-  RowGroup,
-  VehicleStatusPill,
-} from '@/components';
+import { ConfirmSheet, Fact, RowGroup } from '@/components';
 import { useDates } from '@/hooks/useDates';
 import type { SaveProgress } from '@/hooks/useSave';
 import { useFormat } from '@/i18n/wording';
-import { UnitChangeRow } from '../UnitChangeRow';
+import { UnitChangeRow, VehicleChangeRow } from '../ChangeRows';
 import { HoldWarning } from './HoldWarning';
 import { pickedUnit, type JobValues } from './jobValues';
 
@@ -77,19 +68,7 @@ export function CompletionSheet({
             to={nextStatus(unit)}
           />
         ))}
-        <RecordRow
-          icon={RECORD_ICONS.vehicle}
-          title={job.plate}
-          subtitle={makeAndModel(job)}
-          trailing={
-            <Change
-              from={<VehicleStatusPill status={job.vehicleStatus} />}
-              to={
-                <VehicleStatusPill status={isInstall ? 'active' : 'removed'} />
-              }
-            />
-          }
-        />
+        <VehicleChangeRow job={job} to={isInstall ? 'active' : 'removed'} />
       </RowGroup>
       {units.map(unit => (
         <HoldWarning key={unit.id} unit={unit} jobId={job.id} />

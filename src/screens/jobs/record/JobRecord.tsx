@@ -1,13 +1,15 @@
 import type { JobDetail } from '@installbay/domain/jobs/types';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Printer from 'lucide-react-native/icons/printer';
-import type { ReactElement } from 'react';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Body,
   Button,
   Footer,
   Header,
+  MenuButton,
   Notice,
   RECORD_ICONS,
   SavedDataBanner,
@@ -15,12 +17,14 @@ import {
 } from '@/components';
 import { useDates } from '@/hooks/useDates';
 import type { Read } from '@/hooks/useRead';
+import { useSession } from '@/hooks/useSession';
 import { useFormat } from '@/i18n/wording';
 import { useStack } from '@/navigation/useStack';
 import { dotted } from '@/utils/dotted';
 import { choicesOf } from '../form/jobValues';
 import { JobParties } from '../JobParties';
 import { JobMoves, VisitFacts } from './RecordSections';
+import { UndoSheet } from './UndoSheet';
 import { usePrintJobSlip } from './usePrintJobSlip';
 
 interface Props {
@@ -35,6 +39,16 @@ export function JobRecord({ job, read }: Props): ReactElement {
   const format = useFormat();
   const { nameMoment } = useDates();
   const printSlip = usePrintJobSlip(job);
+  const { can } = useSession();
+  const [isUndoing, setIsUndoing] = useState(false);
+  const undo = job.status === 'completed' &&
+    can('staff.admin') && {
+      label: t('jobs.undo.action'),
+      hint: t('jobs.undo.hint'),
+      icon: Undo,
+      isDestructive: true,
+      onPress: () => setIsUndoing(true),
+    };
   const endedAt = job.cancelledAt ?? job.completedAt;
   const leftVehicleBare =
     job.status === 'completed' &&
@@ -49,6 +63,7 @@ export function JobRecord({ job, read }: Props): ReactElement {
           t(`jobStatus.${job.status}`),
           endedAt && nameMoment(endedAt),
         )}
+        actions={<MenuButton title={job.number} actions={[undo]} />}
       />
       <SavedDataBanner savedAt={read.savedAt} />
       <Body onRefresh={read.refresh}>
@@ -98,6 +113,7 @@ export function JobRecord({ job, read }: Props): ReactElement {
           />
         )}
       </Footer>
+      {isUndoing && <UndoSheet job={job} onClose={() => setIsUndoing(false)} />}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import type { JobDetail } from '@installbay/domain/jobs/types';
+import { movedUnits } from '@installbay/domain/jobs/undo';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -11,7 +12,7 @@ import {
 } from '@/components';
 import { useLinks } from '@/hooks/useLinks';
 import { useFormat } from '@/i18n/wording';
-import { UnitChangeRow } from '../UnitChangeRow';
+import { UnitChangeRow } from '../ChangeRows';
 
 export function JobMoves({ job }: { job: JobDetail }): ReactElement {
   const { t } = useTranslation();
@@ -20,21 +21,15 @@ export function JobMoves({ job }: { job: JobDetail }): ReactElement {
     <>
       <SectionTitle title={t('jobs.record.moved')} />
       <RowGroup>
-        {job.moves.map(({ unitId, fromStatus, toStatus }) => {
-          const unit = unitId === job.deviceId ? job.device : job.sim;
-          return (
-            unit &&
-            fromStatus && (
-              <UnitChangeRow
-                key={unitId}
-                unit={unit}
-                from={fromStatus}
-                to={toStatus}
-                onPress={links.unit(unit)}
-              />
-            )
-          );
-        })}
+        {movedUnits(job).map(({ unit, fromStatus, toStatus }) => (
+          <UnitChangeRow
+            key={unit.id}
+            unit={unit}
+            from={fromStatus}
+            to={toStatus}
+            onPress={links.unit(unit)}
+          />
+        ))}
       </RowGroup>
     </>
   );

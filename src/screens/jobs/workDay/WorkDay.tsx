@@ -72,11 +72,12 @@ export function WorkDaySections({ work }: { work: WorkDay }): ReactElement {
           />
         )}
       </RowGroup>
-      <SectionTitle title={t('jobs.day.myCommission')} />
+      <SectionTitle title={t('commissions.mine')} />
       <RowGroup>
         <RecordRow
           icon={RECORD_ICONS.commission}
           tone="success"
+          onPress={() => stack.push('Commission')}
           title={
             <Text variant="title">{format.money(work.monthCommission)}</Text>
           }
