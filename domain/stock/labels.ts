@@ -1,18 +1,25 @@
 import { codeKey, searchedDigits } from '../text';
-import type { Unit, UnitKind } from './types';
+import type { UnitInput } from './schemas';
+import type { UnitKind } from './types';
 
 export const UNIT_PATHS: Record<UnitKind, string> = {
   device: '/devices',
   sim: '/sims',
 };
 
-export function identifierOf(unit: Unit): string {
-  return unit.kind === 'device' ? unit.imei : unit.iccid;
+/** What each kind calls the three things that describe a unit. */
+export const UNIT_FIELDS = {
+  device: { identifier: 'imei', alias: 'serial', product: 'model' },
+  sim: { identifier: 'iccid', alias: 'msisdn', product: 'operator' },
+} as const;
+
+export function identifierOf(unit: UnitInput): string {
+  return 'imei' in unit ? unit.imei : unit.iccid;
 }
 
 /** A device's serial or a SIM's phone number. */
-export function aliasOf(unit: Unit): string | null {
-  return unit.kind === 'device' ? unit.serial : unit.msisdn;
+export function aliasOf(unit: UnitInput): string | null {
+  return 'imei' in unit ? unit.serial : unit.msisdn;
 }
 
 /** Serials compare without case or spaces, and phone numbers by their digits. */
@@ -21,8 +28,8 @@ export function aliasKey(alias: string): string {
 }
 
 /** A device's model or a SIM's operator. */
-export function productOf(unit: Unit): string {
-  return unit.kind === 'device' ? unit.model : unit.operator;
+export function productOf(unit: UnitInput): string {
+  return 'imei' in unit ? unit.model : unit.operator;
 }
 
 /** Groups an IMEI or an ICCID as its label does. */

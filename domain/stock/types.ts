@@ -1,4 +1,5 @@
-import type { Day } from '../days';
+import type { Day, Instant } from '../days';
+import type { Page } from '../paging';
 
 export const UNIT_KINDS = ['device', 'sim'] as const;
 
@@ -42,3 +43,68 @@ export interface Sim extends StockedUnit {
 
 /** One device or one SIM. */
 export type Unit = Device | Sim;
+
+/** As much of a scheduled job as the store room needs: who comes for the unit, and when. */
+export interface Hold {
+  id: string;
+  number: string;
+  technicianId: string;
+  technicianName: string;
+  scheduledAt: Instant;
+}
+
+export type UnitDetail = Unit & {
+  hold: Hold | null;
+  installCount: number;
+  /** False while its receipt is its only movement and no job names it. */
+  hasHistory: boolean;
+};
+
+export interface UnitPage extends Page<Unit> {
+  inStockCount: number;
+  /** When only the filters hide what was searched for, the kind that it is. */
+  foundAmong: UnitKind | null;
+}
+
+export type MovementCause =
+  'receipt' | 'install' | 'removal' | 'undo' | 'change';
+
+export interface Movement {
+  id: string;
+  cause: MovementCause;
+  fromStatus: UnitStatus | null;
+  toStatus: UnitStatus;
+  /** Set when the change was a correction of the IMEI or ICCID. */
+  previousIdentifier: string | null;
+  plate: string | null;
+  job: { id: string; number: string; technicianId: string } | null;
+  note: string | null;
+  staffName: string;
+  createdAt: Instant;
+  unitId: string;
+}
+
+/** A device model or a SIM operator. */
+export interface Product {
+  id: string;
+  kind: UnitKind;
+  name: string;
+  minimum: number;
+  inStock: number;
+}
+
+export interface BatchReceipt {
+  receivedCount: number;
+  /** The units that were known already, and were left as they are. */
+  skipped: Unit[];
+}
+
+export interface StockSummary {
+  inStock: Record<UnitKind, number>;
+  faulty: Record<UnitKind, number>;
+  /** Every low model and operator, the emptiest first. */
+  low: Product[];
+  /** The units that the next installs have booked. */
+  toHandOut: { unit: Unit; hold: Hold }[];
+  latest: { unit: Unit; movement: Movement }[];
+}

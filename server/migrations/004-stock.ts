@@ -40,6 +40,7 @@ export const stock = `
     to_status text not null,
     vehicle_id uuid references vehicles,
     note text,
+    previous_identifier text,
     staff_id uuid not null references staff,
     created_at timestamptz(3) not null
   );

@@ -1,14 +1,18 @@
-import type { Unit, UnitStatus } from '@installbay/domain/stock/types';
+import type {
+  MovementCause,
+  Unit,
+  UnitStatus,
+} from '@installbay/domain/stock/types';
 import type { Context } from '../context';
-import type { StockTables } from './tables';
 
 interface Move {
-  cause: StockTables['movements']['cause'];
+  cause: MovementCause;
   status: UnitStatus;
   /** The vehicle that the unit is in afterwards. */
   vehicleId: string | null;
   jobId?: string;
   note?: string;
+  previousIdentifier?: string;
 }
 
 /** The one way that a status changes, so that every change has its movement. Lock the unit first. */

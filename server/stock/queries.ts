@@ -2,7 +2,12 @@ import { LIMITS } from '@installbay/domain/limits';
 import type { Page } from '@installbay/domain/paging';
 import { readCode } from '@installbay/domain/stock/codes';
 import type { LookUp, UnitFilter } from '@installbay/domain/stock/schemas';
-import type { Unit, UnitKind } from '@installbay/domain/stock/types';
+import type {
+  Unit,
+  UnitKind,
+  UnitPage,
+  UnitStatus,
+} from '@installbay/domain/stock/types';
 import { aliasKey } from '@installbay/domain/stock/labels';
 import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
 import type { Context } from '../context';
@@ -34,29 +39,80 @@ export async function getUnit(
   return toUnit(row);
 }
 
-export async function listUnits(
+export async function findUnits(
+  { db }: Context,
+  by: 'units.id' | 'units.identifier',
+  values: string[],
+): Promise<Unit[]> {
+  if (values.length === 0) {
+    return [];
+  }
+  const rows = await selectUnits(db).where(by, 'in', values).execute();
+  return rows.map(toUnit);
+}
+
+function unitsWith(
+  kind: UnitKind,
+  { status, productId }: UnitFilter,
+): Expression<SqlBool> {
+  // Kysely leaves out a filter that is undefined.
+  return expressionBuilder<Tables, 'units'>().and({
+    'units.kind': kind,
+    'units.status': status,
+    'units.productId': productId,
+  });
+}
+
+export async function countUnits(
   { db }: Context,
   kind: UnitKind,
+  status: UnitStatus,
+  productId?: string,
+): Promise<number> {
+  const { count } = await db
+    .selectFrom('units')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where(unitsWith(kind, { status, productId }))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export async function listUnits(
+  context: Context,
+  kind: UnitKind,
   filter: UnitFilter,
-): Promise<Page<Unit>> {
-  let query = selectUnits(db).where('units.kind', '=', kind);
-  if (filter.status) {
-    query = query.where('units.status', '=', filter.status);
-  }
-  if (filter.q) {
-    query = query.where(unitMatches(filter.q));
-  }
-  const page = await readPage(
-    query,
-    {
-      by: 'units.position',
-      type: 'integer',
-      id: 'units.id',
-      direction: 'desc',
-    },
-    filter,
-  );
-  return { ...page, items: page.items.map(toUnit) };
+): Promise<UnitPage> {
+  const { q } = filter;
+  const units = selectUnits(context.db).where(unitsWith(kind, filter));
+  const [page, inStockCount] = await Promise.all([
+    readPage(
+      q ? units.where(unitMatches(q)) : units,
+      {
+        by: 'units.position',
+        type: 'integer',
+        id: 'units.id',
+        direction: 'desc',
+      },
+      filter,
+    ),
+    countUnits(context, kind, 'in_stock', filter.productId),
+  ]);
+  const foundAmong =
+    q && page.items.length === 0 ? await findKindMatching(context, q) : null;
+  return { ...page, items: page.items.map(toUnit), inStockCount, foundAmong };
+}
+
+async function findKindMatching(
+  { db }: Context,
+  search: string,
+): Promise<UnitKind | null> {
+  const match = await db
+    .selectFrom('units')
+    .select('kind')
+    .where(unitMatches(search))
+    .limit(1)
+    .executeTakeFirst();
+  return match?.kind ?? null;
 }
 
 /** The units that a code names exactly: by identifier, or else by serial or phone number. */

@@ -1,5 +1,9 @@
 import type { Day, Instant } from '@installbay/domain/days';
-import type { UnitKind, UnitStatus } from '@installbay/domain/stock/types';
+import type {
+  MovementCause,
+  UnitKind,
+  UnitStatus,
+} from '@installbay/domain/stock/types';
 import type { Generated, GeneratedAlways } from 'kysely';
 
 export interface StockTables {
@@ -31,13 +35,15 @@ export interface StockTables {
     id: Generated<string>;
     position: GeneratedAlways<number>;
     unitId: string;
-    cause: 'receipt' | 'install' | 'removal' | 'undo' | 'change';
+    cause: MovementCause;
     fromStatus: UnitStatus | null;
     toStatus: UnitStatus;
     /** The vehicle that the unit entered, left or stayed in. */
     vehicleId: string | null;
     jobId: string | null;
     note: string | null;
+    /** Set by a correction of the identifier, which leaves the status as it was. */
+    previousIdentifier: string | null;
     staffId: string;
     createdAt: Instant;
   };

@@ -18,6 +18,28 @@ export const stockRefusals = {
   unitSuspended: 'This SIM is suspended',
   unitHeld_device: 'This device is held for {{job}}',
   unitHeld_sim: 'This SIM is held for {{job}}',
+  unitNeedsRemoval_device:
+    'This device is fitted to {{plate}}. Only a removal can take it out.',
+  unitNeedsRemoval_sim:
+    'This SIM is fitted to {{plate}}. Only a removal can take it out.',
+  unitNeedsInstall_device: 'Only an install can fit this device',
+  unitNeedsInstall_sim: 'Only an install can fit this SIM',
+  deviceNotSuspendable: 'Only a SIM can be suspended',
+  unitHasHistory_device:
+    'This device has a history, so it cannot be deleted. Mark it returned instead.',
+  unitHasHistory_sim:
+    'This SIM has a history, so it cannot be deleted. Mark it returned instead.',
+  correctionNeedsNote_device:
+    'This device has a history. Say why its IMEI is changing.',
+  correctionNeedsNote_sim:
+    'This SIM has a history. Say why its ICCID is changing.',
+  identifierTaken_device: 'Another device already has this IMEI',
+  identifierTaken_sim: 'Another SIM already has this ICCID',
+  batchTooLarge:
+    'A batch holds {{limit, number}} units at most. Receive the list in parts.',
+  notAMinimum: 'Enter a whole number, or 0 for no alert',
+  productExists_device: 'There is already a model called {{name}}',
+  productExists_sim: 'There is already an operator called {{name}}',
 };
 
 export const stockWords = {

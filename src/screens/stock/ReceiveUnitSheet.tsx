@@ -1,17 +1,13 @@
-import { groupIdentifier } from '@installbay/domain/stock/labels';
-import {
-  deviceSchema,
-  simSchema,
-  type DeviceInput,
-  type SimInput,
-} from '@installbay/domain/stock/schemas';
+import { groupIdentifier, UNIT_FIELDS } from '@installbay/domain/stock/labels';
+import { UNIT_SCHEMAS } from '@installbay/domain/stock/schemas';
 import type { Unit, UnitKind } from '@installbay/domain/stock/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { GenericSchema } from 'valibot';
-import { ConfirmSheet, Fact, TextField } from '@/components';
+import { ConfirmSheet, Fact } from '@/components';
 import { useForm } from '@/hooks/useForm';
 import { stockService } from '@/services/stock.service';
+import { ProductField } from './ProductField';
+import { AliasField } from './UnitFields';
 
 interface Props {
   kind: UnitKind;
@@ -30,21 +26,15 @@ export function ReceiveUnitSheet({
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const isDevice = kind === 'device';
-  const schema: GenericSchema<unknown, DeviceInput | SimInput> = isDevice
-    ? deviceSchema
-    : simSchema;
+  const fields = UNIT_FIELDS[kind];
   const form = useForm({
     draftName: `receive/${identifier}`,
     initialValues: {
-      imei: identifier,
-      model: '',
-      serial: serial ?? '',
-      iccid: identifier,
-      operator: '',
-      msisdn: '',
+      [fields.identifier]: identifier,
+      [fields.product]: '',
+      [fields.alias]: kind === 'device' ? (serial ?? '') : '',
     },
-    schema,
+    schema: UNIT_SCHEMAS[kind],
     endpoint: stockService.receiveUnit,
     toRequest: unit => ({ kind, unit }),
     onSaved(unit) {
@@ -63,16 +53,8 @@ export function ReceiveUnitSheet({
         label={t('stock.identifier', { context: kind })}
         value={groupIdentifier(identifier)}
       />
-      <TextField
-        label={t('stock.product', { context: kind })}
-        keyboard="name"
-        {...form.field(isDevice ? 'model' : 'operator')}
-      />
-      <TextField
-        label={t('stock.alias', { context: kind })}
-        keyboard={isDevice ? 'code' : 'phone'}
-        {...form.field(isDevice ? 'serial' : 'msisdn')}
-      />
+      <ProductField kind={kind} {...form.field(fields.product)} />
+      <AliasField kind={kind} {...form.field(fields.alias)} />
     </ConfirmSheet>
   );
 }
