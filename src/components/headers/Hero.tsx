@@ -1,8 +1,10 @@
+import type { Instant } from '@installbay/domain/days';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, sizes, spacing } from '@/theme';
+import { colors, corners, sizes, spacing } from '@/theme';
 import { BrandBackdrop } from '../brand/Backdrops';
+import { SavedDataBanner } from '../feedback/SavedDataBanner';
 import { GLOW_HEIGHT } from './Header';
 
 const CARD_OVERLAP = 34;
@@ -13,11 +15,18 @@ interface Props {
   card: ReactNode;
   /** For a screen with a `GlowCap` in place of a header. */
   isUnderCap?: boolean;
+  /** Shows the saved-data banner on the navy, where it does not cut the glow in two. */
+  savedAt?: Instant | null;
   children?: ReactNode;
 }
 
 /** Continues a glowing `Header` and scrolls away under it. Put it first in a `Body` or a list. */
-export function Hero({ card, isUnderCap, children }: Props): ReactElement {
+export function Hero({
+  card,
+  isUnderCap,
+  savedAt,
+  children,
+}: Props): ReactElement {
   const headerHeight =
     useSafeAreaInsets().top + (isUnderCap ? 0 : sizes.headerBar);
   return (
@@ -25,6 +34,11 @@ export function Hero({ card, isUnderCap, children }: Props): ReactElement {
       <View style={styles.overscroll} />
       <View style={styles.navy}>
         <BrandBackdrop frame={{ top: -headerHeight, height: GLOW_HEIGHT }} />
+        {savedAt && (
+          <View style={styles.banner}>
+            <SavedDataBanner savedAt={savedAt} />
+          </View>
+        )}
         {children}
       </View>
       <View style={styles.card}>{card}</View>
@@ -43,10 +57,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.brand,
   },
   navy: {
+    gap: spacing.between,
     overflow: 'hidden',
     paddingHorizontal: spacing.side,
     paddingBottom: CARD_OVERLAP + spacing.inside,
     backgroundColor: colors.brand,
   },
+  banner: { overflow: 'hidden', borderRadius: corners.input },
   card: { marginTop: -CARD_OVERLAP, paddingHorizontal: spacing.side },
 });
