@@ -1,0 +1,26 @@
+import { Platform } from 'react-native';
+import {
+  check,
+  openSettings,
+  PERMISSIONS,
+  request,
+  type PermissionStatus,
+} from 'react-native-permissions';
+import type { CameraAccess, CameraPermission } from '../types';
+
+const CAMERA =
+  Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA;
+
+const ACCESS: Record<PermissionStatus, CameraAccess> = {
+  granted: 'granted',
+  limited: 'granted',
+  denied: 'denied',
+  blocked: 'denied',
+  unavailable: 'unavailable',
+};
+
+export const cameraPermission: CameraPermission = {
+  request: async () => ACCESS[await request(CAMERA)],
+  check: async () => ACCESS[await check(CAMERA)],
+  openSettings: () => openSettings('application'),
+};
