@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Installbay</string>
+    <string name="app_name" translatable="false">Installbay</string>
 </resources>
