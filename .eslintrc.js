@@ -19,6 +19,70 @@ const forbidImports = (...group) => ({
   ],
 });
 
+const NOT_ON_A_PHONE = 'A phone lacks this, or has only part of it.';
+
+const MISSING_GLOBALS = [
+  'window',
+  'self',
+  'document',
+  'navigator',
+  'location',
+  'history',
+  'localStorage',
+  'sessionStorage',
+  'alert',
+  'crypto',
+  'structuredClone',
+  'TextDecoder',
+  'URL',
+  'URLSearchParams',
+  'Buffer',
+  'process',
+];
+
+const MISSING_MEMBERS = {
+  AbortSignal: ['timeout', 'any'],
+  Array: ['fromAsync'],
+  Intl: [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+};
+
+const MISSING_METHODS = ['toSorted', 'formatToParts', 'formatRange'];
+
+// Node and the preview's browser have all of these, so no test would notice.
+const phoneRules = {
+  'no-restricted-globals': [
+    'error',
+    ...MISSING_GLOBALS.map(name => ({ name, message: NOT_ON_A_PHONE })),
+    { name: '__DEV__', message: 'What only developers need belongs in dev/.' },
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...Object.entries(MISSING_MEMBERS).flatMap(([object, members]) =>
+      members.map(property => ({ object, property, message: NOT_ON_A_PHONE })),
+    ),
+    ...MISSING_METHODS.map(property => ({ property, message: NOT_ON_A_PHONE })),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    ...[
+      'Property[key.name="notation"][value.value="compact"]',
+      'Literal[regex.flags=/v/]',
+      'ImportDeclaration[source.value=/^dayjs.plugin.timezone/]',
+    ].map(selector => ({ selector, message: NOT_ON_A_PHONE })),
+  ],
+};
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -65,6 +129,8 @@ module.exports = {
       files: ['domain/**'],
       rules: forbidImports('**/src/**', '**/server/**', 'node:*', 'react*'),
     },
+    { files: ['src/**', 'domain/**', 'App.tsx'], rules: phoneRules },
+    { files: ['scripts/**'], env: { node: true } },
     { files: ['dev/**', 'bench/**'], env: { node: true, browser: true } },
     {
       files: ['test/**'],
