@@ -1,23 +1,47 @@
-import { draftChanged, draftDropped } from '@/store/drafts.slice';
+import { useRef } from 'react';
+import { draftDropped, draftWritten, onlyFields } from '@/store/drafts.slice';
 import { useWholeStore } from '@/store/hooks';
 
 export interface DraftKeeper<Values> {
   read(): Partial<Values>;
   change(changes: Partial<Values>): void;
+  replace(changes: Partial<Values>): void;
   drop(except?: (keyof Values)[]): void;
 }
 
-/** Keeps typed work through an expired sign-in or a restart. With no name it keeps nothing. */
+/** Keeps typed work through an expired sign-in or a restart. With no name, it lasts as long as the component. */
 export function useDraft<Values>(
   name: string | undefined,
 ): DraftKeeper<Values> {
   const { dispatch, getState } = useWholeStore();
-  if (!name) {
-    return { read: () => ({}), change: () => {}, drop: () => {} };
+  const unnamed = useRef<Partial<Values>>({});
+  const owner = useRef(getState().session.person?.staff.id);
+
+  function read(): Partial<Values> {
+    return name ? (getState().drafts[name]?.changes ?? {}) : unnamed.current;
   }
+
+  function replace(changes: Partial<Values>): void {
+    if (!name) {
+      unnamed.current = changes;
+    } else if (owner.current === getState().session.person?.staff.id) {
+      // Otherwise a look-up that ends after Sign out would leave a draft behind.
+      dispatch(draftWritten({ name, changes }));
+    }
+  }
+
+  function drop(except: (keyof Values)[] = []): void {
+    const kept = onlyFields(read(), field => except.includes(field));
+    if (name) {
+      dispatch(draftDropped(name));
+    }
+    replace(kept);
+  }
+
   return {
-    read: () => getState().drafts[name]?.changes ?? {},
-    change: changes => dispatch(draftChanged({ name, changes })),
-    drop: (except = []) => dispatch(draftDropped({ name, except })),
+    read,
+    change: changes => replace({ ...read(), ...changes }),
+    replace,
+    drop,
   };
 }

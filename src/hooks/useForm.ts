@@ -1,5 +1,6 @@
 import { useFormik, type FormikErrors } from 'formik';
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { onlyFields } from '@/store/drafts.slice';
 import { useDraft } from './useDraft';
 import { useFormCheck, type FieldErrors, type FormRules } from './useFormCheck';
 import { useSave, type SaveProgress, type WriteEndpoint } from './useSave';
@@ -95,6 +96,17 @@ export function useForm<Values extends object, Input, Request, Result>(
     draft.drop();
   }
 
+  /** A field that is back as it was follows the record again. */
+  function keepInDraft(typed: Partial<Values>): void {
+    draft.replace(
+      onlyFields(
+        typed,
+        name =>
+          JSON.stringify(typed[name]) !== JSON.stringify(initialValues[name]),
+      ),
+    );
+  }
+
   function change(changes: Partial<Values>): void {
     isFinished.current = false;
     formik.setFormikState(state => ({
@@ -102,7 +114,7 @@ export function useForm<Values extends object, Input, Request, Result>(
       values: { ...state.values, ...changes },
       errors: withoutErrorsOf(Object.keys(changes), state.errors),
     }));
-    draft.change(changes);
+    keepInDraft({ ...draft.read(), ...changes });
     save.clearFailure();
   }
 

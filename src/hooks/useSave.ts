@@ -1,10 +1,12 @@
-import { nanoid } from '@reduxjs/toolkit';
 import type { TypedUseMutation } from '@reduxjs/toolkit/query/react';
-import { useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Client, Write } from '@/services/api';
 import { toFailure, type Failure, type Refused } from '@/services/failure';
-import { saveAnswered, saveSent } from '@/store/drafts.slice';
-import { useWholeStore } from '@/store/hooks';
+import { useDraft } from './useDraft';
+import { useFailureText } from './useFailureText';
+import { useIdempotencyKey } from './useIdempotencyKey';
+import { useToast } from './useToast';
 
 export interface WriteEndpoint<Result, Input> {
   name: string;
@@ -33,38 +35,59 @@ export function useSave<Result, Input>(
   endpoint: WriteEndpoint<Result, Input>,
   { draftName, onSaved, onRefused }: SaveOptions<Result>,
 ): Save<Input> {
-  const store = useWholeStore();
+  const { t } = useTranslation();
+  const toast = useToast();
+  const describe = useFailureText();
+  const draft = useDraft(draftName);
+  const key = useIdempotencyKey(endpoint.name, draftName);
   const { useMutation } = endpoint;
   const [send, { isLoading, error, reset }] = useMutation();
-  const [ownName] = useState(nanoid);
   const isUnderWay = useRef(false);
+  const isOpen = useRef(true);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+    };
+  }, []);
+
+  function succeed(result: Result): void {
+    key.release();
+    if (isOpen.current) {
+      onSaved(result);
+    } else {
+      // The person left during a slow save, and `onSaved` would close whatever they have opened since.
+      draft.drop();
+      toast(t('common.savedMeanwhile'));
+    }
+  }
+
+  function refuse(refused: Refused): void {
+    // A 401 or a 403 says nothing about an earlier try, so its key is still needed.
+    if (![401, 403].includes(refused.status)) {
+      key.release();
+    }
+    if (isOpen.current) {
+      onRefused?.(refused);
+    } else {
+      toast(describe(refused), 'danger');
+    }
+  }
 
   async function run(input: Input): Promise<void> {
     if (isUnderWay.current) {
       return;
     }
-    const slot = { name: draftName ?? ownName, endpoint: endpoint.name };
-    const unanswered =
-      store.getState().drafts[slot.name]?.idempotencyKeys[slot.endpoint];
-    const idempotencyKey = unanswered ?? nanoid();
-    store.dispatch(saveSent({ ...slot, idempotencyKey }));
-
     isUnderWay.current = true;
-    const reply = await send({ input, idempotencyKey });
+    const reply = await send({ input, idempotencyKey: key.take() });
     isUnderWay.current = false;
-
     if (!reply.error) {
-      store.dispatch(saveAnswered(slot));
-      onSaved(reply.data);
+      succeed(reply.data);
       return;
     }
     const failure = toFailure(reply.error);
     if (failure.kind === 'refused') {
-      // A 401 or a 403 says nothing about an earlier try, so its key is still needed.
-      if (![401, 403].includes(failure.status)) {
-        store.dispatch(saveAnswered(slot));
-      }
-      onRefused?.(failure);
+      refuse(failure);
     }
   }
 

@@ -8,9 +8,14 @@ import {
   type QueryDefinition,
 } from '@reduxjs/toolkit/query/react';
 import { sendRequest, type ApiRequest } from './client';
+import type { Failure } from './failure';
 
-/** Every read is `Data` and every write refreshes it, so no screen can be forgotten. */
-type Tag = 'Data' | 'Me';
+/**
+ * Every read is `Data` and every write refreshes it, so no screen can be forgotten.
+ * A read is also `Unanswered` while its last try has had no definite reply.
+ */
+const TAGS = ['Data', 'Unanswered', 'Me', 'Ahead'] as const;
+type Tag = (typeof TAGS)[number];
 
 export type Client = typeof sendRequest;
 type Builder = EndpointBuilder<Client, Tag, 'api'>;
@@ -27,7 +32,9 @@ export function readKey(endpointName: string, argument: unknown): string {
 
 export const api = createApi({
   baseQuery: sendRequest,
-  tagTypes: ['Data', 'Me'],
+  tagTypes: TAGS,
+  // By default, one request that hangs would hold back every refresh.
+  invalidationBehavior: 'immediately',
   refetchOnMountOrArgChange: true,
   serializeQueryArgs: ({ endpointName, queryArgs }) =>
     readKey(endpointName, queryArgs),
@@ -38,6 +45,12 @@ export function refreshEverything(): UnknownAction {
   return api.util.invalidateTags(['Data', 'Me']);
 }
 
+export function tagsOfRead(_result: unknown, failure?: Failure): Tag[] {
+  return failure && failure.kind !== 'refused'
+    ? ['Data', 'Unanswered']
+    : ['Data'];
+}
+
 /** An endpoint for `useRead`. */
 export function read<Result, Argument>(
   build: Builder,
@@ -45,7 +58,7 @@ export function read<Result, Argument>(
 ): QueryDefinition<Argument, Client, Tag, Result, 'api'> {
   return build.query<Result, Argument>({
     query: request,
-    providesTags: ['Data'],
+    providesTags: tagsOfRead,
   });
 }
 
@@ -63,7 +76,9 @@ export function list<Result extends Page<unknown>, Filter>(
       const { url, params } = request(queryArg);
       return { url, params: { ...params, cursor: pageParam } };
     },
-    providesTags: ['Data'],
+    providesTags: tagsOfRead,
+    // Otherwise opening it again would fetch every page that was ever scrolled to.
+    keepUnusedDataFor: 0,
   });
 }
 

@@ -28,7 +28,7 @@ interface ClientState {
 /** Every request passes through here, for its address, its token and its time-out. */
 export const sendRequest: BaseQueryFn<ApiRequest, unknown, Failure> = async (
   { server, idempotencyKey, ...request },
-  { getState, dispatch, extra },
+  { getState, dispatch, extra, signal },
 ) => {
   const { config } = extra as Environment;
   const { session, connection } = getState() as ClientState;
@@ -42,6 +42,7 @@ export const sendRequest: BaseQueryFn<ApiRequest, unknown, Failure> = async (
   const reply = await exchange({
     ...request,
     baseURL,
+    signal,
     timeout: config.requestTimeoutMilliseconds,
     headers: {
       Authorization: token ? `Bearer ${token}` : undefined,
@@ -49,8 +50,9 @@ export const sendRequest: BaseQueryFn<ApiRequest, unknown, Failure> = async (
     },
   });
 
-  // A reply to someone who has since signed out, a late 401 included, is nobody's.
-  if ((getState() as ClientState).session.token !== session.token) {
+  // A reply to someone who has since signed out or left the company is nobody's, a late 401 included.
+  const latest = (getState() as ClientState).session;
+  if (latest.token !== session.token || latest.company !== session.company) {
     return { error: UNREACHABLE };
   }
   if ('error' in reply && token) {
@@ -65,7 +67,7 @@ async function exchange(request: AxiosRequestConfig): Promise<Reply> {
       ...request,
       validateStatus: null,
     });
-    const isOurs = status < 300 && typeof data === 'object';
+    const isOurs = status < 300 && typeof data === 'object' && data !== null;
     return isOurs ? { data } : { error: failureOfReply(status, data) };
   } catch {
     return { error: UNREACHABLE };

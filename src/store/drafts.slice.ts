@@ -17,34 +17,42 @@ interface SaveSlot {
   endpoint: string;
 }
 
+export function onlyFields<Values>(
+  changes: Partial<Values>,
+  isKept: (field: keyof Values) => boolean,
+): Partial<Values> {
+  return Object.fromEntries(
+    Object.entries(changes).filter(([field]) => isKept(field as keyof Values)),
+  ) as Partial<Values>;
+}
+
 function draftIn(state: DraftsState, name: string): Draft {
   state[name] ??= { changes: {}, idempotencyKeys: {} };
   return state[name];
+}
+
+function dropIfEmpty(state: DraftsState, name: string): void {
+  const { changes, idempotencyKeys } = draftIn(state, name);
+  if (Object.keys({ ...changes, ...idempotencyKeys }).length === 0) {
+    delete state[name];
+  }
 }
 
 export const draftsSlice = createSlice({
   name: 'drafts',
   initialState: noDrafts,
   reducers: {
-    draftChanged(
+    draftWritten(
       state,
       { payload }: PayloadAction<{ name: string; changes: object }>,
     ) {
-      Object.assign(draftIn(state, payload.name).changes, payload.changes);
+      draftIn(state, payload.name).changes = payload.changes;
+      dropIfEmpty(state, payload.name);
     },
-    draftDropped(
-      state,
-      { payload }: PayloadAction<{ name: string; except: PropertyKey[] }>,
-    ) {
-      const { name, except } = payload;
-      const kept = Object.entries(draftIn(state, name).changes).filter(
-        ([field]) => except.includes(field),
-      );
+    draftDropped(state, { payload: name }: PayloadAction<string>) {
       delete state[name];
-      if (kept.length > 0) {
-        draftIn(state, name).changes = Object.fromEntries(kept);
-      }
     },
+    draftsCleared: () => noDrafts,
     saveSent(
       state,
       { payload }: PayloadAction<SaveSlot & { idempotencyKey: string }>,
@@ -53,13 +61,8 @@ export const draftsSlice = createSlice({
         payload.idempotencyKey;
     },
     saveAnswered(state, { payload }: PayloadAction<SaveSlot>) {
-      const draft = draftIn(state, payload.name);
-      delete draft.idempotencyKeys[payload.endpoint];
-      if (
-        Object.keys({ ...draft.changes, ...draft.idempotencyKeys }).length === 0
-      ) {
-        delete state[payload.name];
-      }
+      delete draftIn(state, payload.name).idempotencyKeys[payload.endpoint];
+      dropIfEmpty(state, payload.name);
     },
   },
   extraReducers: builder => {
@@ -67,5 +70,10 @@ export const draftsSlice = createSlice({
   },
 });
 
-export const { draftChanged, draftDropped, saveSent, saveAnswered } =
-  draftsSlice.actions;
+export const {
+  draftWritten,
+  draftDropped,
+  draftsCleared,
+  saveSent,
+  saveAnswered,
+} = draftsSlice.actions;

@@ -11,16 +11,20 @@ import type { Environment } from '@/platform/environment';
 import { api } from '@/services/api';
 import { connectionSlice } from './connection.slice';
 import { draftsSlice } from './drafts.slice';
+import { keepFresh } from './keepFresh';
 import { keepReads } from './keepReads';
-import { keepStateOnDisk, type StoredState } from './persistence';
+import { lockSlice } from './lock.slice';
+import { keepStateOnDisk } from './persistence';
 import { savedReadsSlice } from './savedReads.slice';
 import { sessionSlice } from './session.slice';
+import type { StoredState } from './storedState';
 import { toastSlice } from './toast.slice';
 
 const reducer = combineSlices(
   api,
   connectionSlice,
   draftsSlice,
+  lockSlice,
   savedReadsSlice,
   sessionSlice,
   toastSlice,
@@ -36,6 +40,7 @@ export function createStore(
   preloadedState: StoredState,
 ): Store {
   const listeners = createListenerMiddleware<State, Dispatch>();
+  keepFresh(listeners.startListening);
   keepReads(listeners.startListening);
   keepStateOnDisk(listeners.startListening, environment.platform);
   return configureStore({

@@ -4,10 +4,10 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import { api, refreshEverything } from '@/services/api';
-import { permissionRefused } from '@/services/permissionRefused';
-import type { Listen } from '.';
-import { readRefused, readSucceeded } from './savedReads.slice';
+import { aheadService, repliesAhead } from '@/services/ahead.service';
+import { sessionService } from '@/services/session.service';
+import type { Listen, State } from '.';
+import { readRefused, readsSucceeded, type Replies } from './savedReads.slice';
 import { serverNow } from './serverNow';
 
 const readAction = v.object({
@@ -22,16 +22,29 @@ function readKeyOf(action: UnknownAction): string | undefined {
   return v.is(readAction, action) ? action.meta.arg.queryCacheKey : undefined;
 }
 
-/** Keeps the saved reads and the cache in step with the server, the signal and the sign-in. */
+function repliesToSave(action: UnknownAction, state: State): Replies | null {
+  const key = readKeyOf(action);
+  if (!key || sessionService.getMe.matchFulfilled(action)) {
+    return null;
+  }
+  if (aheadService.getJobsAhead.matchFulfilled(action)) {
+    const { person } = state.session;
+    return person && repliesAhead(action.payload, person.role);
+  }
+  // The cache's copy shares its unchanged parts with the one before.
+  const data = state.api.queries[key]?.data;
+  return data ? { [key]: data } : null;
+}
+
+/** Saves each good reply, and forgets what the server has since refused. */
 export function keepReads(listen: Listen): void {
   listen({
     matcher: isFulfilled,
     effect(action, { dispatch, getState }) {
-      const key = readKeyOf(action);
-      const data = key && getState().api.queries[key]?.data;
-      if (key && data) {
+      const replies = repliesToSave(action, getState());
+      if (replies) {
         const savedAt = serverNow(getState().session).toISOString();
-        dispatch(readSucceeded({ key, data, savedAt }));
+        dispatch(readsSucceeded({ replies, savedAt }));
       }
     },
   });
@@ -42,26 +55,6 @@ export function keepReads(listen: Listen): void {
       if (key && v.is(refusedAction, action)) {
         dispatch(readRefused(key));
       }
-    },
-  });
-  listen({
-    actionCreator: permissionRefused,
-    effect(_action, { dispatch }) {
-      dispatch(api.util.invalidateTags(['Me']));
-    },
-  });
-  listen({
-    predicate: (_action, state, before) =>
-      state.connection.isOnline !== before.connection.isOnline,
-    effect(_action, { dispatch }) {
-      dispatch(refreshEverything());
-    },
-  });
-  listen({
-    predicate: (_action, state, before) =>
-      !state.session.token && !!before.session.token,
-    effect(_action, { dispatch }) {
-      dispatch(api.util.resetApiState());
     },
   });
 }

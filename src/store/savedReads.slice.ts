@@ -1,13 +1,20 @@
 import type { Instant } from '@installbay/domain/days';
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSlice,
+  isAnyOf,
+  original,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import { companyLeft, signedOut, signInExpired } from './session.slice';
 
 // In characters of JSON. Android cannot read a stored value of 2 MB back.
-const LARGEST_READ = 300_000;
-const LARGEST_TOTAL = 2_000_000;
+export const LARGEST_READ = 300_000;
+export const LARGEST_TOTAL = 2_000_000;
+/** Each search leaves a small read, and all of them are loaded at launch. */
+export const MOST_READS = 500;
 
 export interface SavedRead {
-  data: unknown;
+  data: object;
   savedAt: Instant;
   size: number;
 }
@@ -15,41 +22,50 @@ export interface SavedRead {
 /** The last good reply to each read. It shows at once, and stays up when a refresh fails. */
 export type SavedReadsState = Record<string, SavedRead>;
 
+/** Replies by the key of their read. */
+export type Replies = Record<string, object>;
+
 const noReads: SavedReadsState = {};
 
-function dropOldestPastLimit(state: SavedReadsState): void {
-  const newestFirst = Object.entries(state).sort(
-    ([, one], [, other]) => Date.parse(other.savedAt) - Date.parse(one.savedAt),
-  );
+function newestWithinLimits(reads: SavedReadsState): SavedReadsState {
+  const newestFirst = Object.entries(reads)
+    .sort(
+      ([, one], [, other]) =>
+        Date.parse(other.savedAt) - Date.parse(one.savedAt),
+    )
+    .slice(0, MOST_READS);
+  const kept: SavedReadsState = {};
   let total = 0;
   for (const [key, read] of newestFirst) {
     total += read.size;
-    if (total > LARGEST_TOTAL) {
-      delete state[key];
+    if (total <= LARGEST_TOTAL) {
+      kept[key] = read;
     }
   }
+  return kept;
 }
 
 export const savedReadsSlice = createSlice({
   name: 'savedReads',
   initialState: noReads,
   reducers: {
-    readSucceeded(
+    readsSucceeded(
       state,
-      {
-        payload,
-      }: PayloadAction<{ key: string; data: unknown; savedAt: Instant }>,
+      { payload }: PayloadAction<{ replies: Replies; savedAt: Instant }>,
     ) {
-      const { key, data, savedAt } = payload;
-      const size = JSON.stringify(data).length;
-      if (size <= LARGEST_READ) {
-        state[key] = { data, savedAt, size };
-        dropOldestPastLimit(state);
+      const reads = { ...original(state) };
+      for (const [key, data] of Object.entries(payload.replies)) {
+        const size = JSON.stringify(data).length;
+        if (size <= LARGEST_READ) {
+          reads[key] = { data, savedAt: payload.savedAt, size };
+        }
       }
+      return newestWithinLimits(reads);
     },
     readRefused(state, { payload: key }: PayloadAction<string>) {
       delete state[key];
     },
+    readsCleared: () => noReads,
   },
   extraReducers: builder => {
     builder.addMatcher(
@@ -59,4 +75,5 @@ export const savedReadsSlice = createSlice({
   },
 });
 
-export const { readSucceeded, readRefused } = savedReadsSlice.actions;
+export const { readsSucceeded, readRefused, readsCleared } =
+  savedReadsSlice.actions;

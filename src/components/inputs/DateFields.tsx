@@ -7,6 +7,8 @@ import type { FieldBinding } from '@/hooks/useForm';
 import { useSession } from '@/hooks/useSession';
 import { useFormat } from '@/i18n/wording';
 import { usePlatform } from '@/platform/environment';
+import type { DatePickerProps } from '@/platform/types';
+import { useStoreState } from '@/store/hooks';
 import { ChoiceField } from './ChoiceField';
 import type { LabelledProps } from './Labelled';
 
@@ -22,7 +24,6 @@ export function DayField({
   ...labelled
 }: DayFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { DatePicker } = usePlatform();
   const { today } = useDates();
   const format = useFormat();
   const prefix = value === today ? `${t('common.today')}, ` : '';
@@ -57,7 +58,6 @@ export function MomentField({
   onChange,
   ...labelled
 }: LabelledProps & FieldBinding<Instant>): ReactElement {
-  const { DatePicker } = usePlatform();
   const { company } = useSession();
   const { nameMoment } = useDates();
   return (
@@ -80,4 +80,11 @@ export function MomentField({
       )}
     />
   );
+}
+
+/** Nothing can be drawn over a system dialog, so it closes while the app is locked. */
+function DatePicker(props: DatePickerProps): ReactElement | null {
+  const platform = usePlatform();
+  const isLocked = useStoreState(state => state.lock.isLocked);
+  return isLocked ? null : <platform.DatePicker {...props} />;
 }

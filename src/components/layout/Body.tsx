@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '@/theme';
+import { FieldScroller } from './FieldScroller';
 import { useBottomInset } from './useBottomInset';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -13,13 +14,12 @@ interface Props {
 export function Body({ onRefresh, children }: Props): ReactElement {
   const paddingBottom = useBottomInset() + spacing.side;
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FieldScroller
       refreshControl={usePullToRefresh(onRefresh)}
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >
       {children}
-    </ScrollView>
+    </FieldScroller>
   );
 }
 

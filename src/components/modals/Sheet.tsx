@@ -1,10 +1,17 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import {
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  BackHandler,
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -17,6 +24,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, corners, motion, sizes, spacing } from '@/theme';
+import { Coverable, CoverContext } from '../layout/Coverable';
+import { FieldScroller } from '../layout/FieldScroller';
 import { Text } from '../text/Text';
 
 interface Props {
@@ -42,6 +51,7 @@ export function Sheet({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const isCovered = useContext(CoverContext) !== null;
   const drop = useSharedValue(useWindowDimensions().height / 2);
   const rise = useAnimatedStyle(() => ({
     transform: [{ translateY: drop.get() }],
@@ -54,47 +64,56 @@ export function Sheet({
       }),
     );
   }, [drop]);
+  // KeyboardAvoidingView makes no room for a keyboard that was already open.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    }
+  }, []);
 
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={onClose}
+      onRequestClose={isCovered ? BackHandler.exitApp : onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable
-          role="button"
-          aria-label={t('common.close')}
-          onPress={onClose}
-          style={[styles.outside, { minHeight: top + sizes.target }]}
-        />
-        <Animated.View
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.sheet,
-            holdsList && styles.tall,
-            { paddingBottom: bottom },
-            rise,
-          ]}
+      <Coverable>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottom}
+          style={styles.scrim}
         >
-          <View style={styles.handle} />
-          <Text role="heading" variant="title" style={styles.title}>
-            {title}
-          </Text>
-          {holdsList ? (
-            children
-          ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.padded}
-            >
-              {children}
-            </ScrollView>
-          )}
-          {footer && <View style={styles.padded}>{footer}</View>}
-        </Animated.View>
-      </KeyboardAvoidingView>
+          <Pressable
+            role="button"
+            aria-label={t('common.close')}
+            onPress={onClose}
+            style={[styles.outside, { minHeight: top + sizes.target }]}
+          />
+          <Animated.View
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.sheet,
+              holdsList && styles.tall,
+              { paddingBottom: bottom },
+              rise,
+            ]}
+          >
+            <View style={styles.handle} />
+            <Text role="heading" variant="title" style={styles.title}>
+              {title}
+            </Text>
+            {holdsList ? (
+              children
+            ) : (
+              <FieldScroller contentContainerStyle={styles.padded}>
+                {children}
+              </FieldScroller>
+            )}
+            {footer && <View style={styles.padded}>{footer}</View>}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </Coverable>
     </Modal>
   );
 }

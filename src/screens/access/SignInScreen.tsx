@@ -17,6 +17,7 @@ import { useForm } from '@/hooks/useForm';
 import { useSignOut } from '@/hooks/useSignOut';
 import { sessionService } from '@/services/session.service';
 import { useStoreDispatch, useStoreState } from '@/store/hooks';
+import { selectTriesLeft } from '@/store/lock.slice';
 import { signedIn, signedOut } from '@/store/session.slice';
 import { Masthead } from './Masthead';
 
@@ -25,6 +26,7 @@ export function SignInScreen(): ReactElement {
   const dispatch = useStoreDispatch();
   const { switchCompany } = useSignOut();
   const { company, person: lastPerson } = useStoreState(state => state.session);
+  const isLockedOut = useStoreState(selectTriesLeft) === 0;
   const passwordInput = useRef<TextInput>(null);
   const form = useForm({
     initialValues: { email: lastPerson?.staff.email ?? '', password: '' },
@@ -47,7 +49,9 @@ export function SignInScreen(): ReactElement {
         {lastPerson && (
           <Notice
             tone="neutral"
-            title={t('refusals.notSignedIn')}
+            title={t(
+              isLockedOut ? 'lock.tooManyTries' : 'refusals.notSignedIn',
+            )}
             detail={t('access.workIsKept')}
           />
         )}
