@@ -1,5 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import Cursor from 'pg-cursor';
 import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
@@ -21,7 +22,7 @@ export function connect<Schema = Tables>(address: string): Kysely<Schema> {
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));
   return new Kysely<Schema>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool, cursor: Cursor }),
     plugins: [new CamelCasePlugin()],
   });
 }

@@ -17,6 +17,7 @@ export interface Downloader {
   /** For `SaveProblem`, with `retry`. */
   failure: Failure | null;
   retry(): void;
+  clearFailure(): void;
 }
 
 interface Attempt {
@@ -65,5 +66,6 @@ export function useDownload(): Downloader {
     pending: attempt && !attempt.failure ? attempt.request : null,
     failure: attempt?.failure ?? null,
     retry: () => attempt && run(attempt.request, attempt.handOver),
+    clearFailure: () => attempt?.failure && setAttempt(null),
   };
 }

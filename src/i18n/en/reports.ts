@@ -1,1 +1,38 @@
-export const reports = {};
+export const reports = {
+  title: 'Reports',
+  menuHint: 'Figures by date, as PDF or CSV',
+  hints: {
+    renewals: 'Collected, expiring and overdue',
+    receivables: 'Who owes what, and for how long',
+    stock: 'Devices and SIMs, in and out',
+    jobs: 'Installs and removals by technician',
+    commissions: 'What each person has earned',
+  },
+  empty: {
+    renewals:
+      'No renewal was paid or expires in these dates. Try another range.',
+    receivables: 'No invoice raised in these dates is waiting to be paid.',
+    stock: 'No device or SIM moved in these dates. Try another range.',
+    jobs: 'No job falls in these dates. Try another range.',
+    commissions: 'Nobody earned commission in these dates. Try another range.',
+  },
+  presets: {
+    allDates: 'All',
+    thisMonth: 'This month',
+    lastMonth: 'Last month',
+    thisYear: 'This year',
+    next30Days: 'Next 30 days',
+    custom: 'Custom',
+  },
+  chooseDates: 'Choose the dates',
+  firstDay: 'First day',
+  lastDay: 'Last day',
+  showReport: 'Show report',
+  latest: 'Latest',
+  upcoming: 'Coming up',
+  formats: { pdf: 'PDF', csv: 'CSV' },
+  share: 'Share this report',
+  shareAs: { pdf: 'Share as PDF', csv: 'Share as CSV' },
+  formatHints: { pdf: 'To read or print', csv: 'For a spreadsheet' },
+  downloading: 'Preparing the file…',
+};

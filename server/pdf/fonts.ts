@@ -1,0 +1,31 @@
+import { createWording } from '@installbay/domain/wording';
+import type { Context } from '../context';
+
+/** The `latin` face holds Cyrillic and Greek too. */
+export const FONT_FILES = {
+  latin: {
+    regular: require.resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf'),
+    bold: require.resolve('@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf'),
+  },
+  arabic: {
+    regular: require.resolve('@expo-google-fonts/noto-sans-arabic/400Regular/NotoSansArabic_400Regular.ttf'),
+    bold: require.resolve('@expo-google-fonts/noto-sans-arabic/700Bold/NotoSansArabic_700Bold.ttf'),
+  },
+  devanagari: {
+    regular: require.resolve('@expo-google-fonts/noto-sans-devanagari/400Regular/NotoSansDevanagari_400Regular.ttf'),
+    bold: require.resolve('@expo-google-fonts/noto-sans-devanagari/700Bold/NotoSansDevanagari_700Bold.ttf'),
+  },
+};
+
+export type Face = keyof typeof FONT_FILES;
+
+const IN_OUR_FONTS =
+  /^[\p{sc=Common}\p{sc=Inherited}\p{sc=Latin}\p{sc=Cyrillic}\p{sc=Greek}\p{sc=Arabic}\p{sc=Devanagari}]*$/u;
+
+/** A company whose dates are in a script that the fonts lack, such as Thai, gets English ones. */
+export function forPrint(context: Context): Context {
+  const { company, wording, now } = context;
+  return IN_OUR_FONTS.test(wording.format.dayAndTime(now))
+    ? context
+    : { ...context, wording: createWording({ ...company, locale: 'en-GB' }) };
+}

@@ -1,0 +1,58 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { measureRow, type Band, type Table } from './table';
+import type { Lane, Pdf } from './text';
+
+/** The part of a page that tables may fill. */
+export interface Frame extends Lane {
+  top: number;
+  bottom: number;
+}
+
+export type Page = { band: Band; top: number }[];
+
+const GAP_BETWEEN_TABLES = 16;
+
+/** Shares the rows out over pages, with their table's headings above them on each. */
+export async function paginate(
+  pdf: Pdf,
+  frame: Frame,
+  tables: Table[],
+): Promise<Page[]> {
+  const pages: Page[] = [];
+  let page: Page = [];
+  let top = frame.top;
+
+  function place(band: Band): void {
+    page.push({ band, top });
+    top += band.height;
+  }
+
+  for (const table of tables) {
+    const headings = measureHeadings(pdf, frame, table);
+    let headingsDue = headings;
+    for (const row of table.rows) {
+      const band = measureRow(pdf, frame, table, row);
+      if (top + (headingsDue?.height ?? 0) + band.height > frame.bottom) {
+        pages.push(page);
+        page = [];
+        top = frame.top;
+        headingsDue = headings;
+        await letOthersRun();
+      }
+      if (headingsDue) {
+        place(headingsDue);
+        headingsDue = null;
+      }
+      place(band);
+    }
+    top += GAP_BETWEEN_TABLES;
+  }
+  return [...pages, page];
+}
+
+function measureHeadings(pdf: Pdf, frame: Frame, table: Table): Band | null {
+  const cells = table.columns.map(column => column.heading ?? '');
+  return cells.some(Boolean)
+    ? measureRow(pdf, frame, table, { cells, look: 'heading' })
+    : null;
+}

@@ -1,0 +1,62 @@
+import createBidi from 'bidi-js';
+import type { Face } from './fonts';
+
+/** A stretch of a line that pdfkit can shape by itself: one font and one direction. */
+export interface Run {
+  text: string;
+  face: Face;
+}
+
+export type Direction = 'ltr' | 'rtl';
+
+const bidi = createBidi();
+
+const MARKS_AND_JOINERS = String.raw`[\p{M}\u200c\u200d]*`;
+const ARABIC_WORD = String.raw`(?:(?=\p{L})\p{scx=Arabic}${MARKS_AND_JOINERS})+`;
+const DEVANAGARI_WORD = String.raw`(?:[\p{sc=Devanagari}।॥]${MARKS_AND_JOINERS})+`;
+const LATIN_WORD = String.raw`(?:[\p{sc=Latin}\p{sc=Cyrillic}\p{sc=Greek}]\p{M}*)+`;
+const PLAIN = String.raw`[^\d\p{sc=Devanagari}।॥]`;
+
+// pdfkit keeps every word that it has shaped. Cut after each third digit, the numbers of 20,000
+// rows come to a few thousand different pieces, which saves most of the time and the memory.
+const LEFT_TO_RIGHT_PIECES = new RegExp(
+  String.raw`${DEVANAGARI_WORD}|(?:${PLAIN}*\d){3}|(?:${PLAIN}|\d)+`,
+  'gu',
+);
+// Spaces, digits and brackets go one by one, as each takes its direction from its neighbours.
+const TWO_WAY_PIECES = new RegExp(
+  `${ARABIC_WORD}|${DEVANAGARI_WORD}|${LATIN_WORD}|.`,
+  'gu',
+);
+
+/** Text reads in the direction of its first letter. */
+export function directionOf(text: string): Direction {
+  return /^\P{L}*\p{sc=Arabic}/u.test(text) ? 'rtl' : 'ltr';
+}
+
+/** The runs of one line, from left to right on the page. */
+export function runsOf(line: string, direction: Direction): Run[] {
+  const pieces =
+    direction === 'rtl' || /\p{scx=Arabic}/u.test(line)
+      ? inVisualOrder(line, direction)
+      : (line.match(LEFT_TO_RIGHT_PIECES) ?? []);
+  return pieces.map(text => ({ text, face: faceOf(text) }));
+}
+
+function inVisualOrder(line: string, direction: Direction): string[] {
+  const embedding = bidi.getEmbeddingLevels(line, direction);
+  const mirrored = bidi.getMirroredCharactersMap(line, embedding.levels);
+  const pieceAt = new Map(
+    [...line.matchAll(TWO_WAY_PIECES)].map(piece => [piece.index, piece[0]]),
+  );
+  return bidi
+    .getReorderedIndices(line, embedding)
+    .flatMap(index => mirrored.get(index) ?? pieceAt.get(index) ?? []);
+}
+
+function faceOf(piece: string): Face {
+  if (/^\p{scx=Arabic}/u.test(piece)) {
+    return 'arabic';
+  }
+  return /^[\p{sc=Devanagari}।॥]/u.test(piece) ? 'devanagari' : 'latin';
+}
