@@ -1,6 +1,5 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
-import Cursor from 'pg-cursor';
 import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
@@ -22,7 +21,7 @@ export function connect<Schema = Tables>(address: string): Kysely<Schema> {
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));
   return new Kysely<Schema>({
-    dialect: new PostgresDialect({ pool, cursor: Cursor }),
+    dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin()],
   });
 }

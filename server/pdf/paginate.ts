@@ -21,6 +21,7 @@ export async function paginate(
   const pages: Page[] = [];
   let page: Page = [];
   let top = frame.top;
+  let tableTop = frame.top;
 
   function place(band: Band): void {
     page.push({ band, top });
@@ -28,6 +29,8 @@ export async function paginate(
   }
 
   for (const table of tables) {
+    tableTop = table.isBesideLast ? tableTop : clearOf(page, frame);
+    top = tableTop;
     const headings = measureHeadings(pdf, frame, table);
     let headingsDue = headings;
     for (const row of table.rows) {
@@ -45,9 +48,16 @@ export async function paginate(
       }
       place(band);
     }
-    top += GAP_BETWEEN_TABLES;
   }
   return [...pages, page];
+}
+
+/** Where a table can start, under all that is on the page. */
+function clearOf(page: Page, frame: Frame): number {
+  const ends = page.map(
+    ({ band, top }) => top + band.height + GAP_BETWEEN_TABLES,
+  );
+  return Math.max(frame.top, ...ends);
 }
 
 function measureHeadings(pdf: Pdf, frame: Frame, table: Table): Band | null {

@@ -27,7 +27,11 @@ export interface Table {
   rows: Iterable<TableRow>;
   /** The part of the page's width that it takes, from 0 to 1. All of it unless given. */
   span?: { from: number; to: number };
+  /** Starts level with the table before it, which must be short enough for one page. */
+  isBesideLast?: boolean;
   textSize?: number;
+  /** Leaves out the line under each row. */
+  isUnruled?: boolean;
 }
 
 /** A row that has been measured and can be drawn on any page. */
@@ -49,7 +53,7 @@ const PADDING = { side: 4, above: 2.5 };
 export function measureRow(
   pdf: Pdf,
   page: Lane,
-  { columns, span = { from: 0, to: 1 }, textSize }: Table,
+  { columns, span = { from: 0, to: 1 }, textSize, isUnruled }: Table,
   { cells, look = 'plain' }: TableRow,
 ): Band {
   const { fill, style: usual } = LOOKS[look];
@@ -84,7 +88,9 @@ export function measureRow(
           drawLines(pdf, lines, lane, top + PADDING.above, style);
         }
       }
-      drawRule(pdf, whole, top + height, COLORS.line);
+      if (!isUnruled) {
+        drawRule(pdf, whole, top + height, COLORS.line);
+      }
     },
   };
 }

@@ -1,14 +1,14 @@
 import { decimalMarkOf } from '@installbay/domain/amounts';
 import type { DayRange } from '@installbay/domain/reports/ranges';
 import { Semaphore } from 'async-mutex';
-import { stringify } from 'csv-stringify/sync';
-import { Readable } from 'node:stream';
+import { stringify } from 'csv-stringify';
+import type { Readable, Writable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import type { Context } from '../context';
 import { readCell } from './columns';
 import type { Report, ReportRow } from './definition';
-import { selectRows } from './rows';
+import { inSnapshot, streamRows } from './rows';
 
-const BATCH_ROWS = 500;
 const STALLED_MILLISECONDS = 60_000;
 
 // A spreadsheet would run the first as a formula, and read the second as a number, dropping
@@ -16,73 +16,55 @@ const STALLED_MILLISECONDS = 60_000;
 const STARTS_LIKE_FORMULA = /^[=+\-@\t\r＝＋－＠]/;
 const LOOKS_LIKE_NUMBER = /^\d+(e\d+)?$/i;
 
-// A download holds a connection while it lasts, so the rest wait and leave the pool to others.
-const cursors = new Semaphore(4);
+// A download holds a connection while it lasts, so any more wait and leave the pool to others.
+const downloads = new Semaphore(4);
 
-/** Reads rows only as fast as the reader takes them. Destroying the stream closes the cursor. */
+/** Reads rows only as fast as the reader takes them. Destroying the stream frees its connection. */
 export function reportCsv<Row extends ReportRow>(
   context: Context,
   report: Report<Row>,
   range: DayRange,
 ): Readable {
-  const csv = Readable.from(whileReaderListens(), { objectMode: false });
+  const { t, locale } = context.wording;
+  const decimalMark = decimalMarkOf(locale);
+  const csv = stringify({
+    // Without the byte order mark, Excel garbles accents.
+    bom: true,
+    // Where the comma marks decimals, spreadsheets expect semicolons between cells.
+    delimiter: decimalMark === ',' ? ';' : ',',
+    // One that is set up otherwise must not find the start of a cell inside a name.
+    quoted_match: /[,;\t\r\n]/,
+    record_delimiter: 'windows',
+  });
 
-  async function* whileReaderListens(): AsyncGenerator<string> {
-    const [, release] = await cursors.acquire();
-    // A phone that loses its signal never hangs up.
-    const stall = setTimeout(() => csv.destroy(), STALLED_MILLISECONDS);
-    try {
-      for await (const lines of writeLines(context, report, range)) {
-        yield lines;
-        stall.refresh();
-      }
-    } finally {
-      clearTimeout(stall);
-      release();
+  async function* records(snapshot: Context): AsyncGenerator<string[]> {
+    yield report.columns.map(column => t(column.heading));
+    for await (const row of streamRows(snapshot, report, range)) {
+      yield report.columns.map(column => {
+        const cell = readCell(column, row, context);
+        return 'field' in column
+          ? cell.replace('.', decimalMark)
+          : asText(cell);
+      });
     }
   }
 
+  downloads
+    .runExclusive(() =>
+      inSnapshot(context, snapshot => pipeUntilStalled(records(snapshot), csv)),
+    )
+    .catch(error => csv.destroy(error));
   return csv;
 }
 
-async function* writeLines<Row extends ReportRow>(
-  context: Context,
-  report: Report<Row>,
-  range: DayRange,
-): AsyncGenerator<string> {
-  const { t, locale } = context.wording;
-  const decimalMark = decimalMarkOf(locale);
-  // Where the comma marks decimals, spreadsheets expect semicolons between cells.
-  const delimiter = decimalMark === ',' ? ';' : ',';
-
-  function toRecord(row: Row): string[] {
-    return report.columns.map(column => {
-      const cell = readCell(column, row, context);
-      return 'field' in column ? cell.replace('.', decimalMark) : asText(cell);
-    });
-  }
-
-  function toLines(records: string[][], bom = false): string {
-    return stringify(records, {
-      bom,
-      delimiter,
-      record_delimiter: 'windows',
-      // A spreadsheet may split on either separator, whichever one we chose.
-      quoted_match: /[,;\t\r\n]/,
-    });
-  }
-
-  // Without the byte order mark, Excel garbles accents.
-  yield toLines([report.columns.map(column => t(column.heading))], true);
-  const batch: string[][] = [];
-  const rows = selectRows(context, report, range).stream(BATCH_ROWS);
-  for await (const row of rows) {
-    batch.push(toRecord(row));
-    if (batch.length === BATCH_ROWS) {
-      yield toLines(batch.splice(0));
-    }
-  }
-  yield toLines(batch);
+/** A phone that loses its signal never hangs up, so a reader who stops reading is cut off. */
+async function pipeUntilStalled(
+  records: AsyncIterable<string[]>,
+  csv: Writable,
+): Promise<void> {
+  const stall = setTimeout(() => csv.destroy(), STALLED_MILLISECONDS);
+  csv.on('drain', () => stall.refresh());
+  await pipeline(records, csv).finally(() => clearTimeout(stall));
 }
 
 function asText(cell: string): string {

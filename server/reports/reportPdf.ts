@@ -17,8 +17,6 @@ import type { Column, Report, ReportRow } from './definition';
 import { inSnapshot, selectRows } from './rows';
 import { readTotals, type Totals } from './totals';
 
-const SUMMARY_SPAN = { from: 0, to: 0.5 };
-
 /** Reads everything first, so that no connection is held while the pages are drawn. */
 export async function reportPdf<Row extends ReportRow>(
   requested: Context,
@@ -62,7 +60,7 @@ function figureTable({ wording }: Context, totals: Totals): Table {
     { heading: t('reportColumn.amount'), width: 2, isNumber: true },
   ];
   return {
-    span: SUMMARY_SPAN,
+    span: { from: 0, to: 0.49 },
     columns: totals.measure === 'amount' ? columns : columns.slice(0, -1),
     rows: totals.figures.map(({ category, count, amount }) => ({
       cells: [
@@ -81,7 +79,8 @@ function barTable(
 ): Table {
   const unit = measure === 'amount' ? 'reportColumn.amount' : 'report.count';
   return {
-    span: SUMMARY_SPAN,
+    span: { from: 0.51, to: 1 },
+    isBesideLast: true,
     columns: [
       { heading: t(`reportBars.${name}`), width: 5 },
       { heading: t(unit), width: 2, isNumber: true },

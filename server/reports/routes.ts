@@ -2,13 +2,14 @@ import { MEDIA_TYPES, reportFileName } from '@installbay/domain/reports/files';
 import { whyNotRange } from '@installbay/domain/reports/ranges';
 import { reportRequestSchema } from '@installbay/domain/reports/schemas';
 import { invalid } from '../http/errors';
-import { FileReply, route, type Route } from '../http/route';
+import { FileReply, noInput, route, type Route } from '../http/route';
 import type { Report, ReportRow } from './definition';
 import { commissions } from './definitions/commissions';
 import { jobs } from './definitions/jobs';
 import { receivables } from './definitions/receivables';
 import { renewals } from './definitions/renewals';
 import { stock } from './definitions/stock';
+import { invoicePdf } from './invoicePdf';
 import { reportCsv } from './reportCsv';
 import { reportPdf } from './reportPdf';
 import { summarize } from './summarize';
@@ -44,4 +45,11 @@ export const reportRoutes: Route[] = [
   reportRoute(stock),
   reportRoute(jobs),
   reportRoute(commissions),
+  route({
+    method: 'GET',
+    path: '/invoices/:id/pdf',
+    allow: ['billing.view'],
+    input: noInput,
+    handle: (context, { id }) => invoicePdf(context, id),
+  }),
 ];

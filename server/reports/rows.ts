@@ -11,6 +11,8 @@ type Entries<Result> = SelectQueryBuilder<
   Result
 >;
 
+const BATCH_ROWS = 500;
+
 /** Whether a moment falls on one of the range's days, on the company's clock. */
 export function isDuring(
   column: string,
@@ -43,6 +45,22 @@ export function selectRows<Row extends ReportRow>(
     .orderBy('at', direction)
     .orderBy('id', direction)
     .$castTo<Row>();
+}
+
+/** Call it inside `inSnapshot`: the cursor lasts as long as its transaction. */
+export async function* streamRows<Row extends ReportRow>(
+  context: Context,
+  report: Report<Row>,
+  range: DayRange,
+): AsyncGenerator<Row> {
+  const query = selectRows(context, report, range);
+  await sql`declare report no scroll cursor for ${query}`.execute(context.db);
+  const fetch = sql<Row>`fetch ${sql.lit(BATCH_ROWS)} from report`;
+  let batch: Row[];
+  do {
+    batch = (await fetch.execute(context.db)).rows;
+    yield* batch;
+  } while (batch.length === BATCH_ROWS);
 }
 
 /** Every query inside sees the same moment, so totals match rows while others write. */

@@ -30,6 +30,7 @@ interface PaymentOrExpiry extends ReportRow<'renewals'> {
   customer: string;
   phone: string;
   expiry: Day | null;
+  receipt: string | null;
   reference: string | null;
   feeDue: Money | null;
   collected: Money | null;
@@ -42,8 +43,8 @@ function standingPayments(
   return sql`
     select id, paid_at as at, amount,
       case when expiry_after is null then 'partPaid' else 'renewed' end as category,
-      method as bar_id, vehicle_id, customer_id, expiry_after as expiry, reference,
-      null::numeric as fee_due, amount as collected
+      method as bar_id, vehicle_id, customer_id, expiry_after as expiry,
+      number as receipt, reference, null::numeric as fee_due, amount as collected
     from payments
     where vehicle_id is not null and reversed_at is null
       and ${isDuring('paidAt', range, context)}`;
@@ -60,7 +61,7 @@ function expiries(
     select vehicles.id, ${midday} as at, renewal_fee as amount,
       case when renewal_expiry < ${today} then 'expired' else 'expiring' end as category,
       null as bar_id, vehicles.id as vehicle_id, customer_id, renewal_expiry as expiry,
-      null as reference, renewal_fee as fee_due, null as collected
+      null as receipt, null as reference, renewal_fee as fee_due, null as collected
     from vehicles
     join customers on customers.id = vehicles.customer_id
     where vehicles.status = 'active' and customers.deleted_at is null
@@ -83,14 +84,15 @@ export const renewals: Report<PaymentOrExpiry> = {
     left join customers on customers.id = renewals.customer_id`,
   columns: [
     dayColumn('date', dayOfRow),
-    textColumn('plate', 68, row => row.plate),
-    textColumn('customer', 190, row => row.customer),
+    textColumn('plate', 58, row => row.plate),
+    textColumn('customer', 130, row => row.customer),
     textColumn('phone', 86, row => row.phone),
     textColumn('status', 74, categoryOfRow),
     dayColumn('expiry', row => row.expiry),
+    textColumn('receipt', 62, row => row.receipt),
     textColumn(
       'method',
-      66,
+      56,
       ({ barId }, { wording }) => barId && wording.t(METHODS[barId]),
     ),
     textColumn('reference', CSV_ONLY, row => row.reference),

@@ -16,12 +16,18 @@ export interface MenuAction extends Action {
 
 interface Props {
   title: string;
+  /** In place of the dots, for a menu about one thing. The title then names the button too. */
+  icon?: IconSource;
   /** False for an action that this person may not take. */
   actions: (MenuAction | false)[];
 }
 
 /** The three dots of a header. With no action to offer, it is not shown. */
-export function MenuButton({ title, actions }: Props): ReactElement | null {
+export function MenuButton({
+  title,
+  icon,
+  actions,
+}: Props): ReactElement | null {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const offered = actions.filter(action => action !== false);
@@ -31,8 +37,8 @@ export function MenuButton({ title, actions }: Props): ReactElement | null {
   return (
     <>
       <IconButton
-        label={t('common.moreActions')}
-        icon={Ellipsis}
+        label={icon ? title : t('common.moreActions')}
+        icon={icon ?? Ellipsis}
         tone="glass"
         onPress={() => setIsOpen(true)}
       />

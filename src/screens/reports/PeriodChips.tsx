@@ -31,7 +31,7 @@ export function PeriodChips({
   const [isPicking, setIsPicking] = useState(false);
   return (
     <>
-      <Chips
+      <Chips<Preset | 'custom'>
         options={[...presets, 'custom' as const].map(value => ({
           value,
           label: t(`reports.presets.${value}`),
