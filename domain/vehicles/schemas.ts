@@ -4,8 +4,8 @@ import { pageSchema } from '../paging';
 import { because } from '../refusals';
 import { codeKey } from '../text';
 
-export const newVehicleSchema = v.object({
-  customerId: id,
+/** It has no expiry, so that saving a stale form cannot erase a paid year. */
+export const vehicleSchema = v.object({
   plate: v.pipe(
     name,
     v.toUpperCase(),
@@ -14,6 +14,17 @@ export const newVehicleSchema = v.object({
   make: v.optional(shortText, ''),
   model: v.optional(shortText, ''),
   renewalFee: optional(money),
+});
+
+export type VehicleInput = v.InferOutput<typeof vehicleSchema>;
+
+export const ownerSchema = v.object({ customerId: id });
+
+export type OwnerInput = v.InferOutput<typeof ownerSchema>;
+
+export const newVehicleSchema = v.object({
+  ...ownerSchema.entries,
+  ...vehicleSchema.entries,
   renewalExpiry: optional(day),
 });
 

@@ -1,5 +1,7 @@
+import type { Customer } from '../customers/types';
 import type { Day } from '../days';
 import type { Money } from '../money';
+import type { Unit } from '../stock/types';
 
 export type VehicleStatus = 'pending' | 'active' | 'removed';
 
@@ -16,5 +18,13 @@ export interface Vehicle {
   renewalExpiry: Day | null;
   /** Left out for someone who may see neither renewals nor billing. */
   renewalFee?: Money;
+  /** Just enough to say why no second job can be booked, whoever has the first. */
   scheduledJob: { id: string; number: string; technicianId: string } | null;
+}
+
+export interface VehicleDetail extends Vehicle {
+  customer: Customer;
+  /** The fitted device, then its SIM. Needs `stock.view`. */
+  units?: Unit[];
+  hasHistory: boolean;
 }

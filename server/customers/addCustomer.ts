@@ -1,8 +1,8 @@
 import type { CustomerInput } from '@installbay/domain/customers/schemas';
 import type { Customer } from '@installbay/domain/customers/types';
-import { digitsOf, nameKey } from '@installbay/domain/text';
 import type { Context } from '../context';
 import { getCustomer } from './queries';
+import { withSearchKeys } from './withSearchKeys';
 
 export async function addCustomer(
   context: Context,
@@ -10,12 +10,7 @@ export async function addCustomer(
 ): Promise<Customer> {
   const { id } = await context.db
     .insertInto('customers')
-    .values({
-      ...input,
-      nameKey: nameKey(input.name),
-      phoneDigits: digitsOf(input.phone),
-      createdAt: context.now,
-    })
+    .values({ ...withSearchKeys(input), createdAt: context.now })
     .returning('id')
     .executeTakeFirstOrThrow();
   return getCustomer(context, id);

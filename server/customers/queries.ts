@@ -1,8 +1,15 @@
-import type { Customer } from '@installbay/domain/customers/types';
-import type { Page, PageRequest } from '@installbay/domain/paging';
-import { nameKey, searchedDigits } from '@installbay/domain/text';
+import type { CustomerFilter } from '@installbay/domain/customers/schemas';
+import type {
+  Customer,
+  CustomerPage,
+  CustomerSummary,
+} from '@installbay/domain/customers/types';
+import type { Money } from '@installbay/domain/money';
+import { can } from '@installbay/domain/permissions';
+import { digitsOf, nameKey, searchedDigits } from '@installbay/domain/text';
 import {
   expressionBuilder,
+  sql,
   type Expression,
   type SelectQueryBuilder,
   type SqlBool,
@@ -12,9 +19,17 @@ import { readPage } from '../database/paging';
 import { containing } from '../database/search';
 import type { Tables } from '../database/tables';
 
-function selectCustomers({
-  db,
-}: Context): SelectQueryBuilder<Tables, 'customers', Customer> {
+type CustomerQuery<Row> = SelectQueryBuilder<Tables, 'customers', Row>;
+
+/** The zero that is dialled at home in place of the country code. */
+const TRUNK_PREFIX = /^0(?=[1-9]\d\d)/;
+
+const BALANCE = sql<Money>`(
+  select coalesce(sum(unpaid.balance), 0.00) from invoices unpaid
+  where unpaid.customer_id = customers.id and unpaid.balance > 0
+)`;
+
+function selectCustomers({ db }: Context): CustomerQuery<Customer> {
   return db
     .selectFrom('customers')
     .select([
@@ -28,6 +43,33 @@ function selectCustomers({
     ]);
 }
 
+export function selectSummaries(
+  context: Context,
+): CustomerQuery<CustomerSummary> {
+  return selectCustomers(context)
+    .select(({ selectFrom, fn }) =>
+      selectFrom('vehicles')
+        .select(fn.countAll<number>().as('count'))
+        .whereRef('vehicles.customerId', '=', 'customers.id')
+        .$asScalar()
+        .as('vehicleCount'),
+    )
+    .$if(can(context.role, 'billing.view'), query =>
+      query.select(BALANCE.as('balance')),
+    );
+}
+
+/** `0700 000 118` is `+254 700 000 118`: but for its leading zeros, one ends with the other. */
+function hasPhone(digits: string): Expression<SqlBool> {
+  return sql`(
+    right(customers.phone_digits, 7) = right(${digits}, 7)
+    and (
+      customers.phone_digits like '%' || ltrim(${digits}, '0')
+      or ${digits} like '%' || ltrim(customers.phone_digits, '0')
+    )
+  )`;
+}
+
 export function customerMatches(search: string): Expression<SqlBool> {
   const where = expressionBuilder<Tables, 'customers'>();
   const byName = where(
@@ -36,9 +78,11 @@ export function customerMatches(search: string): Expression<SqlBool> {
     containing(nameKey(search)),
   );
   const digits = searchedDigits(search);
-  return digits
-    ? byName.or('customers.phoneDigits', 'like', containing(digits))
-    : byName;
+  if (!digits) {
+    return byName;
+  }
+  const part = containing(digits.replace(TRUNK_PREFIX, ''));
+  return byName.or('customers.phoneDigits', 'like', part).or(hasPhone(digits));
 }
 
 export function getCustomer(context: Context, id: string): Promise<Customer> {
@@ -47,17 +91,32 @@ export function getCustomer(context: Context, id: string): Promise<Customer> {
     .executeTakeFirstOrThrow();
 }
 
-export function listCustomers(
+export async function listCustomers(
   context: Context,
-  filter: PageRequest,
-): Promise<Page<Customer>> {
-  let query = selectCustomers(context).where('deletedAt', 'is', null);
-  if (filter.q) {
-    query = query.where(customerMatches(filter.q));
-  }
-  return readPage(
-    query,
-    { by: 'nameKey', type: 'text', id: 'id', direction: 'asc' },
-    filter,
-  );
+  filter: CustomerFilter,
+): Promise<CustomerPage> {
+  const customers = filterCustomers(context, filter);
+  const [page, { count }] = await Promise.all([
+    readPage(
+      customers,
+      { by: 'nameKey', type: 'text', id: 'id', direction: 'asc' },
+      filter,
+    ),
+    customers
+      .clearSelect()
+      .select(({ fn }) => fn.countAll<number>().as('count'))
+      .executeTakeFirstOrThrow(),
+  ]);
+  return { ...page, count };
+}
+
+function filterCustomers(
+  context: Context,
+  { q, phone, deleted }: CustomerFilter,
+): CustomerQuery<CustomerSummary> {
+  const everyone = selectSummaries(context);
+  const customers = phone
+    ? everyone.where(hasPhone(digitsOf(phone)))
+    : everyone.where('deletedAt', deleted ? 'is not' : 'is', null);
+  return q ? customers.where(customerMatches(q)) : customers;
 }

@@ -11,6 +11,8 @@ export const customers = `
     deleted_at timestamptz(3)
   );
   create index on customers (name_key, id);
+  create index on customers (name_key, id) where deleted_at is not null;
+  create index on customers (right(phone_digits, 7));
   create index on customers using gin (name_key gin_trgm_ops);
   create index on customers using gin (phone_digits gin_trgm_ops);
 
@@ -29,4 +31,18 @@ export const customers = `
   );
   create index on vehicles (customer_id, plate_key, id);
   create index on vehicles using gin (plate_key gin_trgm_ops);
+
+  create table vehicle_changes (
+    id uuid primary key default gen_random_uuid(),
+    kind text not null check (kind in ('move', 'markedRemoved')),
+    vehicle_id uuid not null references vehicles,
+    customer_id uuid not null references customers,
+    new_customer_id uuid references customers,
+    staff_id uuid not null references staff,
+    created_at timestamptz(3) not null,
+    check ((kind = 'move') = (new_customer_id is not null))
+  );
+  create index on vehicle_changes (vehicle_id);
+  create index on vehicle_changes (customer_id);
+  create index on vehicle_changes (new_customer_id);
 `;

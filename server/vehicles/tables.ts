@@ -16,4 +16,15 @@ export interface VehicleTables {
     renewalFee: Money;
     createdAt: Instant;
   };
+  /** What happened to a vehicle outside any job. */
+  vehicleChanges: {
+    id: Generated<string>;
+    kind: 'move' | 'markedRemoved';
+    vehicleId: string;
+    /** The owner before the change. */
+    customerId: string;
+    newCustomerId: string | null;
+    staffId: string;
+    createdAt: Instant;
+  };
 }

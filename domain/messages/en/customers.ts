@@ -1,6 +1,11 @@
 export const customerRefusals = {
   customerDeleted: '{{customer}} has been deleted. Restore them first.',
   plateTaken: '{{plate}} is already registered to {{customer}}',
+  vehicleMoveBlocked:
+    '{{plate}} has {{job}} scheduled. Complete or cancel it before moving the vehicle.',
+  vehicleHasHistory: '{{plate}} has a history, so it cannot be deleted',
+  trackerOnRecord:
+    '{{plate}} has a tracker on record. Book its removal instead.',
 };
 
 export const customerWords = {

@@ -1,0 +1,23 @@
+import type { Context } from '../context';
+import { lockRows } from '../database/locks';
+import { getCustomerDetail } from './getCustomerDetail';
+
+/** A customer with any history is only marked, so that their records and their debt remain. */
+export async function deleteCustomer(
+  context: Context,
+  id: string,
+): Promise<void> {
+  const { db, now } = context;
+  await lockRows(db, 'customers', [id]);
+  const customer = await getCustomerDetail(context, id);
+
+  if (customer.hasHistory) {
+    await db
+      .updateTable('customers')
+      .set({ deletedAt: customer.deletedAt ?? now })
+      .where('id', '=', id)
+      .execute();
+  } else {
+    await db.deleteFrom('customers').where('id', '=', id).execute();
+  }
+}
