@@ -57,6 +57,7 @@ export * from './layout/Screen';
 export * from './layout/SectionTitle';
 export * from './layout/useBottomInset';
 export * from './layout/usePullToRefresh';
+export * from './lists/DetailList';
 export * from './lists/ListCell';
 export * from './lists/PagedList';
 export * from './lists/TimelineEntry';

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { Customer } from '@installbay/domain/customers/types';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ChoiceField,
@@ -6,11 +7,14 @@ import {
   PickerSheet,
   RECORD_ICONS,
   type Choice,
+  type Action,
 } from '@/components';
 import type { FieldBinding } from '@/hooks/useForm';
 import { useList } from '@/hooks/useList';
 import { useSearch } from '@/hooks/useSearch';
+import { useSession } from '@/hooks/useSession';
 import { customersService } from '@/services/customers.service';
+import { NewCustomerSheet } from './form/NewCustomerSheet';
 
 type Props = FieldBinding<Choice | null> & { isFixed?: boolean };
 
@@ -33,10 +37,27 @@ function CustomerChoices({
   onClose,
 }: Props & { onClose(): void }): ReactElement {
   const { t } = useTranslation();
+  const { can } = useSession();
   const search = useSearch();
+  const [isAdding, setIsAdding] = useState(false);
   const customers = useList(customersService.listCustomers, {
     q: search.query,
   });
+  const pick = ({ id, name }: Customer): void => onChange({ id, name });
+  const add: Action = {
+    label: t('customers.add'),
+    onPress: () => setIsAdding(true),
+  };
+
+  if (isAdding) {
+    return (
+      <NewCustomerSheet
+        searched={search.text.trim()}
+        onPick={pick}
+        onClose={onClose}
+      />
+    );
+  }
   return (
     <PickerSheet
       title={t('customers.customer')}
@@ -54,7 +75,8 @@ function CustomerChoices({
         title: name,
         subtitle: phone,
       })}
-      onPick={({ id, name }) => onChange({ id, name })}
+      add={can('customers.write') && add}
+      onPick={pick}
       onClose={onClose}
     />
   );

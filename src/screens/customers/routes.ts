@@ -1,4 +1,6 @@
 export type CustomerRoutes = {
   CustomerList: undefined;
   Customer: { id: string };
+  NewCustomer: undefined;
+  EditCustomer: { id: string };
 };

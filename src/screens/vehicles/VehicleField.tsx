@@ -1,6 +1,6 @@
 import { makeAndModel } from '@installbay/domain/vehicles/labels';
 import type { Vehicle } from '@installbay/domain/vehicles/types';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ChoiceField,
@@ -9,10 +9,13 @@ import {
   RECORD_ICONS,
   VehicleStatusPill,
   type Choice,
+  type Action,
 } from '@/components';
 import { useList } from '@/hooks/useList';
 import { useSearch } from '@/hooks/useSearch';
+import { useSession } from '@/hooks/useSession';
 import { vehiclesService } from '@/services/vehicles.service';
+import { NewVehicleSheet } from './form/NewVehicleSheet';
 
 interface Props {
   /** Null offers every customer's vehicles, for someone who knows only the plate. */
@@ -41,11 +44,28 @@ function VehicleChoices({
   onClose,
 }: Props & { onClose(): void }): ReactElement {
   const { t } = useTranslation();
+  const { can } = useSession();
   const search = useSearch();
+  const [isAdding, setIsAdding] = useState(false);
   const vehicles = useList(vehiclesService.listVehicles, {
     customerId: customer?.id,
     q: search.query,
   });
+  const add: Action = {
+    label: t('vehicles.add'),
+    onPress: () => setIsAdding(true),
+  };
+
+  if (isAdding) {
+    return (
+      <NewVehicleSheet
+        customer={customer}
+        searched={search.text.trim()}
+        onPick={onPick}
+        onClose={onClose}
+      />
+    );
+  }
   return (
     <PickerSheet
       title={t('vehicles.vehicle')}
@@ -64,6 +84,7 @@ function VehicleChoices({
         subtitle: customer ? makeAndModel(vehicle) : vehicle.customerName,
         trailing: <VehicleStatusPill status={vehicle.status} />,
       })}
+      add={can('customers.write') && add}
       onPick={onPick}
       onClose={onClose}
     />

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '@/components';
+import type { Form } from '@/hooks/useForm';
+import { PhoneWarning, type PhoneWarningProps } from './PhoneWarning';
+
+export type CustomerValues = Record<
+  'name' | 'phone' | 'email' | 'address',
+  string
+>;
+
+interface Props extends Omit<PhoneWarningProps, 'phone'> {
+  form: Form<CustomerValues>;
+}
+
+export function CustomerFields({ form, ...warning }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TextField
+        label={t('customers.form.name')}
+        keyboard="name"
+        {...form.field('name')}
+      />
+      <TextField
+        label={t('customers.form.phone')}
+        keyboard="phone"
+        {...form.field('phone')}
+      />
+      <PhoneWarning phone={form.values.phone} {...warning} />
+      <TextField
+        label={t('customers.form.email')}
+        keyboard="email"
+        {...form.field('email')}
+      />
+      <TextField
+        label={t('customers.form.address')}
+        keyboard="name"
+        multiline
+        {...form.field('address')}
+      />
+    </>
+  );
+}
