@@ -33,3 +33,9 @@ export function readAmount(typed: string, locale: string): AmountReading {
   }
   return { amount: toMoney(`0${whole.replace(/\D/g, '')}.${decimals}0`) };
 }
+
+/** For figures that follow the typing, where what cannot be read yet counts as nothing. */
+export function amountOrZero(typed: string, locale: string): Money {
+  const reading = readAmount(typed, locale);
+  return 'amount' in reading ? reading.amount : '0';
+}

@@ -1,9 +1,15 @@
-import type { Day } from '../days';
+import { addDays, type Day } from '../days';
 import { LIMITS } from '../limits';
 import { isMoreThan, type Money } from '../money';
 import { can, type Permission } from '../permissions';
 import { refusal, type Refusal } from '../refusals';
 import type { Invoice } from './types';
+
+const USUAL_DAYS_TO_PAY = 14;
+
+export function usualDueDate(today: Day): Day {
+  return addDays(today, USUAL_DAYS_TO_PAY);
+}
 
 export function isUnpaid({ status }: Pick<Invoice, 'status'>): boolean {
   return status === 'open' || status === 'partial';

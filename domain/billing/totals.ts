@@ -3,6 +3,11 @@ import type { InvoiceLine } from './types';
 
 export type PricedLine = Pick<InvoiceLine, 'qty' | 'unitPrice'>;
 
+export interface Priced {
+  lines: PricedLine[];
+  taxPct: string;
+}
+
 export interface Totals {
   subtotal: Money;
   tax: Money;
@@ -14,10 +19,7 @@ export function lineAmount({ unitPrice, qty }: PricedLine): Money {
 }
 
 /** Tax is rounded once, on the subtotal. */
-export function totalsOf(invoice: {
-  lines: PricedLine[];
-  taxPct: string;
-}): Totals {
+export function totalsOf(invoice: Priced): Totals {
   const subtotal = sumOf(invoice.lines.map(lineAmount));
   const tax = percentOf(subtotal, invoice.taxPct);
   return { subtotal, tax, total: sumOf([subtotal, tax]) };

@@ -24,7 +24,7 @@ const NEWEST_FIRST = {
   direction: 'desc',
 } as const;
 
-function selectPayments({ db }: Context): PaymentQuery {
+export function selectPayments({ db }: Context): PaymentQuery {
   return db
     .selectFrom('payments')
     .innerJoin('customers', 'customers.id', 'payments.customerId')

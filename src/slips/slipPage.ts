@@ -1,7 +1,7 @@
 import type { Company } from '@installbay/domain/company';
 import { LOGO_SVG } from '@installbay/domain/logo';
-import { colors } from '@/theme';
 import { html, type Html } from './html';
+import { slipStyles } from './slipStyles';
 
 export interface Slip {
   /** Job slip */
@@ -10,95 +10,6 @@ export interface Slip {
   reference: string;
   body: Html;
 }
-
-const styles = html`<style>
-  @page {
-    margin: 10mm;
-  }
-  body {
-    max-width: 170mm;
-    margin: 0 auto;
-    font: 11pt/1.45 sans-serif;
-    color: ${colors.brand};
-    overflow-wrap: anywhere;
-  }
-  header {
-    display: flex;
-    flex-wrap: wrap;
-    align-items: center;
-    gap: 4mm;
-    padding-bottom: 4mm;
-    border-bottom: 1mm solid ${colors.accent};
-  }
-  header svg {
-    width: 14mm;
-    height: 14mm;
-  }
-  h1 {
-    flex: 1;
-    min-width: 35mm;
-    margin: 0;
-    font-size: 16pt;
-  }
-  h2 {
-    margin: 7mm 0 1mm;
-    font-size: 9pt;
-    letter-spacing: 0.08em;
-    text-transform: uppercase;
-    color: ${colors.accentText};
-  }
-  header h2 {
-    margin: 0;
-  }
-  table {
-    width: 100%;
-    border-collapse: collapse;
-  }
-  tr {
-    break-inside: avoid;
-  }
-  th,
-  td {
-    padding: 2mm 0;
-    border-bottom: 0.2mm solid ${colors.line};
-    text-align: left;
-    vertical-align: top;
-  }
-  th {
-    padding-right: 4mm;
-    font-weight: normal;
-    color: ${colors.muted};
-  }
-  .facts th {
-    width: 38%;
-  }
-  .facts td {
-    font-weight: bold;
-    white-space: pre-line;
-  }
-  .end {
-    padding-right: 0;
-    padding-left: 4mm;
-    text-align: right;
-    white-space: nowrap;
-  }
-  .large {
-    font-size: 14pt;
-    font-weight: bold;
-  }
-  .signatures {
-    display: flex;
-    gap: 10mm;
-    margin-top: 22mm;
-    break-inside: avoid;
-  }
-  .signatures div {
-    flex: 1;
-    padding-top: 1mm;
-    border-top: 0.3mm solid;
-    color: ${colors.muted};
-  }
-</style>`;
 
 /** A headed table of labels and values. A row with no value is left out. */
 export function facts(
@@ -118,6 +29,18 @@ export function facts(
     </table>`;
 }
 
+/** The one amount that a slip is about. */
+export function figure(label: string, value: string): Html {
+  return html`<div class="figure large">
+    <span>${label}</span><span>${value}</span>
+  </div>`;
+}
+
+/** Marks a slip that no longer counts, such as a void invoice. */
+export function stamp(word: string): Html {
+  return html`<div class="figure large stamp">${word}</div>`;
+}
+
 export function slipPage(
   slip: Slip,
   company: Company,
@@ -128,7 +51,7 @@ export function slipPage(
       <head>
         <meta charset="utf-8" />
         <title>${slip.title} ${slip.reference}</title>
-        ${styles}
+        ${slipStyles}
       </head>
       <body>
         <header>

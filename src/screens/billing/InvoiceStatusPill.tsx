@@ -1,7 +1,10 @@
-import type { InvoiceStatus } from '@installbay/domain/billing/types';
+import { isPastDue } from '@installbay/domain/billing/invoiceRules';
+import type { Invoice, InvoiceStatus } from '@installbay/domain/billing/types';
+import { daysBetween } from '@installbay/domain/days';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pill } from '@/components';
+import { Pill, Row } from '@/components';
+import { useDates } from '@/hooks/useDates';
 import type { Tone } from '@/theme';
 
 const TONES: Record<InvoiceStatus, Tone> = {
@@ -18,4 +21,19 @@ export function InvoiceStatusPill({
 }): ReactElement {
   const { t } = useTranslation();
   return <Pill label={t(`invoiceStatus.${status}`)} tone={TONES[status]} />;
+}
+
+/** The status, and how late the invoice is once it is past due. */
+export function InvoicePills({ invoice }: { invoice: Invoice }): ReactElement {
+  const { t } = useTranslation();
+  const { today } = useDates();
+  const count = daysBetween(invoice.dueDate, today);
+  return (
+    <Row gap="tight">
+      {isPastDue(invoice, today) && (
+        <Pill tone="danger" label={t('billing.daysLate', { count })} />
+      )}
+      <InvoiceStatusPill status={invoice.status} />
+    </Row>
+  );
 }
