@@ -56,6 +56,18 @@ export class Story {
     );
   }
 
+  /** A scene that is dropped if its day is still to come. */
+  untilToday(
+    day: number,
+    hour: number,
+    role: StartingRole,
+    act: Scene['act'],
+  ): void {
+    if (day <= 0) {
+      this.at(this.moment(day, hour), this.someone(role), act);
+    }
+  }
+
   async play(): Promise<void> {
     for (let scene = this.scenes.shift(); scene; scene = this.scenes.shift()) {
       // Seeding at dawn must not record this morning's work as done in the future.

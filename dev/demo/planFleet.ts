@@ -4,12 +4,14 @@ import type { Vehicle } from '@installbay/domain/vehicles/types';
 import { addCustomer } from '../../server/customers/addCustomer';
 import { cancelJob } from '../../server/jobs/cancelJob';
 import { addVehicle } from '../../server/vehicles/addVehicle';
+import { planSale } from './planInvoices';
 import {
   planBooking,
   planCompletion,
   planInstall,
   type Visit,
 } from './planJob';
+import { planRenewal } from './planRenewals';
 import { planShelf } from './planStock';
 import { FITTED_IMEI } from './sampleUnits';
 import type { Story } from './Story';
@@ -32,7 +34,7 @@ const THIS_WEEK = [
   { type: 'install', day: -3, hour: 13, technician: 0, ends: 'cancelled' },
 ] as const;
 
-/** Customers, their vehicles and every job on them. */
+/** Customers, their vehicles and every job, invoice and renewal on them. */
 export function planFleet(story: Story): void {
   const { dice, business } = story;
   planShelf(story);
@@ -50,7 +52,7 @@ export function planFleet(story: Story): void {
         const vehicleCount = ownsFleet ? dice.between(3, 8) : 1;
         for (let count = 0; count < vehicleCount; count += 1) {
           const fittedOn = ownsFleet
-            ? dice.between(FIRST_DAY - 60, -4)
+            ? dice.between(FIRST_DAY - 300, -4)
             : day + 2;
           planHistory(story, customer, fittedOn);
         }
@@ -95,12 +97,16 @@ function someVisit(story: Story, type: JobType, day: number): Visit {
 
 function planHistory(story: Story, customer: Customer, fittedOn: number): void {
   const day = Math.max(fittedOn, FIRST_DAY + 2);
-  const before =
-    day > fittedOn
-      ? { alreadyFitted: true, renewalExpiry: story.day(fittedOn + 365) }
-      : {};
+  const wasAlreadyFitted = day > fittedOn;
+  const before = wasAlreadyFitted
+    ? { alreadyFitted: true, renewalExpiry: story.day(fittedOn + 365) }
+    : {};
   planVehicle(story, customer, day - 2, vehicle => {
     planInstall(story, vehicle, someVisit(story, 'install', day), before);
+    if (!wasAlreadyFitted) {
+      planSale(story, vehicle, day);
+    }
+    planRenewal(story, vehicle, day);
     if (day < -60 && story.dice.chance(12)) {
       planRemoval(story, vehicle, story.dice.between(day + 30, -10));
     }
@@ -147,6 +153,7 @@ function planThisWeek(
       planBooking(story, vehicle, visit);
     } else if (plan.ends === 'completed') {
       planInstall(story, vehicle, visit);
+      planSale(story, vehicle, plan.day);
     } else {
       planBooking(story, vehicle, visit, job =>
         story.at(story.moment(plan.day, 8), story.someone('office'), context =>

@@ -108,5 +108,41 @@ export const savanna: DemoCompany = {
       '',
     ],
     cancelReason: 'The vehicle is away upcountry',
+    billing: {
+      taxPct: '16',
+      sale: [
+        {
+          description: 'GPS tracker with a year of service',
+          unitPrice: '12500.00',
+        },
+        { description: 'Fitting to {plate}', unitPrice: '2500.00' },
+      ],
+      extras: [
+        { description: 'Ignition cut-off relay', unitPrice: '1800.00' },
+        { description: 'Fuel level sensor', unitPrice: '9500.00' },
+        { description: 'Panic button', unitPrice: '1200.00' },
+      ],
+      renewal: {
+        description: 'A year of tracking for {plate}',
+        unitPrice: '5172.41',
+      },
+      referencePatterns: {
+        cash: '',
+        bank: 'FT########',
+        card: '######',
+        mobile: 'T?##?#?#??',
+      },
+      voidReason: 'Raised twice by mistake',
+      reverseReason: 'Recorded against the wrong customer',
+      followUpNotes: {
+        promised: [
+          'Will pay by M-Pesa this week',
+          'Waiting for accounts to approve it',
+          'Asked for a reminder nearer the day',
+        ],
+        refused: ['Is selling the vehicle', 'Says that the fee is too high'],
+        unreachable: ['The phone was off', 'No answer, so sent a text'],
+      },
+    },
   },
 };

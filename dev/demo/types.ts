@@ -1,3 +1,4 @@
+import type { PaymentMethod } from '@installbay/domain/billing/types';
 import type { Company } from '@installbay/domain/company';
 import type { Money } from '@installbay/domain/money';
 import type { StartingRole } from '@installbay/domain/permissions';
@@ -31,4 +32,25 @@ export interface Business {
   renewalFee: Money;
   jobNotes: string[];
   cancelReason: string;
+  billing: Billing;
+}
+
+export interface Product {
+  /** `{plate}` becomes the vehicle's plate. */
+  description: string;
+  unitPrice: Money;
+}
+
+export interface Billing {
+  taxPct: string;
+  /** On the invoice of every new tracker, at times with one of the extras. */
+  sale: Product[];
+  extras: Product[];
+  /** Priced so that with tax it comes to the renewal fee. */
+  renewal: Product;
+  /** Filled as `platePattern` is. */
+  referencePatterns: Record<PaymentMethod, string>;
+  voidReason: string;
+  reverseReason: string;
+  followUpNotes: Record<'promised' | 'refused' | 'unreachable', string[]>;
 }
