@@ -1,8 +1,10 @@
+import * as v from 'valibot';
+import { shortText } from '../fields';
 import { LIMITS } from '../limits';
 import { refusal, type Refusal } from '../refusals';
 import { readCode } from './codes';
 import type { BatchUnit } from './schemas';
-import type { UnitKind } from './types';
+import type { Unit, UnitKind } from './types';
 
 /** Pasted text that holds no identifier. It is shown, so that nothing goes missing unseen. */
 export interface UnreadLine {
@@ -23,7 +25,8 @@ export function lineKey(line: BatchLine): string {
 export function unitsInCode(code: string, kind: UnitKind): BatchUnit[] {
   const { identifiers, serial } = readCode(code);
   const found = identifiers[kind];
-  const alias = kind === 'device' && found.length === 1 ? serial : null;
+  const isOwnSerial = kind === 'device' && found.length === 1;
+  const alias = isOwnSerial && v.is(shortText, serial) ? serial : null;
   return found.map(identifier => ({ identifier, alias }));
 }
 
@@ -47,10 +50,51 @@ export function withoutLine(batch: BatchLine[], line: BatchLine): BatchLine[] {
   return batch.filter(other => lineKey(other) !== lineKey(line));
 }
 
+/** Mending a line into one that the batch already has leaves one of them. */
+export function replaceLine(
+  batch: BatchLine[],
+  line: BatchLine,
+  unit: BatchUnit,
+): BatchLine[] {
+  return addLines(
+    [],
+    batch.map(other => (lineKey(other) === lineKey(line) ? unit : other)),
+  );
+}
+
 export function whyNotKeep(batch: BatchLine[]): Refusal | null {
   const unitCount = batch.filter(isUnitLine).length;
   const unreadCount = batch.length - unitCount;
   return Math.max(unitCount, unreadCount) > LIMITS.batchUnits
     ? refusal('batchTooLarge', { limit: LIMITS.batchUnits })
     : null;
+}
+
+/** By checked identifier: the unit that has it already, or null if it is new. */
+export type Findings = ReadonlyMap<string, Unit | null>;
+
+/** Lines that are not checked yet go too, as the server skips whatever it knows. */
+export function unitsToReceive(
+  batch: BatchLine[],
+  findings: Findings,
+): BatchUnit[] {
+  return batch
+    .filter(isUnitLine)
+    .filter(line => !findings.get(line.identifier));
+}
+
+interface Total {
+  state: 'new' | 'unchecked' | 'skipped';
+  total: number;
+}
+
+export function tally(batch: BatchLine[], findings: Findings): Total[] {
+  const units = unitsToReceive(batch, findings);
+  const checked = units.filter(unit => findings.has(unit.identifier));
+  const totals: Total[] = [
+    { state: 'new', total: checked.length },
+    { state: 'unchecked', total: units.length - checked.length },
+    { state: 'skipped', total: batch.length - units.length },
+  ];
+  return totals.filter(({ total }) => total > 0);
 }

@@ -7,7 +7,7 @@ import { ConfirmSheet, Fact } from '@/components';
 import { useForm } from '@/hooks/useForm';
 import { stockService } from '@/services/stock.service';
 import { ProductField } from './ProductField';
-import { AliasField } from './UnitFields';
+import { AliasField, unitValues } from './UnitFields';
 
 interface Props {
   kind: UnitKind;
@@ -29,11 +29,11 @@ export function ReceiveUnitSheet({
   const fields = UNIT_FIELDS[kind];
   const form = useForm({
     draftName: `receive/${identifier}`,
-    initialValues: {
-      [fields.identifier]: identifier,
-      [fields.product]: '',
-      [fields.alias]: kind === 'device' ? (serial ?? '') : '',
-    },
+    initialValues: unitValues(
+      identifier,
+      '',
+      kind === 'device' ? serial : null,
+    ),
     schema: UNIT_SCHEMAS[kind],
     endpoint: stockService.receiveUnit,
     toRequest: unit => ({ kind, unit }),

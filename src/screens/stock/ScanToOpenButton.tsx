@@ -25,10 +25,7 @@ export function ScanToOpenButton(): ReactElement {
     const top = (stack.getParent() ?? stack).getState().routes.at(-1);
     // A slow answer may come after the person has closed the scanner.
     if (top?.name === 'Scanner') {
-      stack.dispatch({
-        ...StackActions.replace('Unit', { kind, id }),
-        source: top.key,
-      });
+      stack.dispatch(StackActions.replace('Unit', { kind, id }));
     }
   }
 

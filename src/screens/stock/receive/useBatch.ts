@@ -12,7 +12,7 @@ interface BatchValues {
 export interface BatchDraft extends BatchValues {
   kind: UnitKind;
   draftName: string;
-  /** For camera frames and replies, which can come between two renders. */
+  /** For handlers that can run between two renders, as camera frames do. */
   latestLines(): BatchLine[];
   change(changes: Partial<BatchValues>): void;
   drop(): void;
