@@ -25,6 +25,22 @@ export function can(
   return wanted.some(permission => holder.permissions.includes(permission));
 }
 
+export const PERMISSION_AREAS = [
+  'jobs',
+  'stock',
+  'customers',
+  'renewals',
+  'billing',
+  'reports',
+  'staff',
+] as const;
+
+export function permissionsIn(
+  area: (typeof PERMISSION_AREAS)[number],
+): Permission[] {
+  return PERMISSIONS.filter(permission => permission.startsWith(`${area}.`));
+}
+
 /** All that each permission's screens read, so that no role reaches one that cannot load. */
 const NEEDS: Record<Permission, Permission[]> = {
   'jobs.work': ['customers.view', 'stock.view'],

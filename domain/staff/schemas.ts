@@ -5,6 +5,8 @@ import { pageSchema } from '../paging';
 import { PERMISSIONS, withNeeded } from '../permissions';
 import { because } from '../refusals';
 
+export const SHORTEST_PASSWORD = 8;
+
 const password = v.pipe(
   v.string(),
   v.nonEmpty(),
@@ -13,7 +15,7 @@ const password = v.pipe(
 
 export const newPassword = v.pipe(
   password,
-  v.minLength(8, because('tooShort')),
+  v.minLength(SHORTEST_PASSWORD, because('tooShort')),
 );
 
 export const signInSchema = v.object({ email, password });

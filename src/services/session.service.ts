@@ -1,5 +1,8 @@
 import type { Company } from '@installbay/domain/company';
-import type { SignInInput } from '@installbay/domain/staff/schemas';
+import type {
+  PasswordChange,
+  SignInInput,
+} from '@installbay/domain/staff/schemas';
 import type { Me, SignedIn } from '@installbay/domain/staff/types';
 import { api, write } from './api';
 
@@ -15,6 +18,11 @@ export const sessionService = api.injectEndpoints({
     signIn: write<SignedIn, SignInInput>(build, data => ({
       method: 'POST',
       url: '/auth/login',
+      data,
+    })),
+    changePassword: write<Me, PasswordChange>(build, data => ({
+      method: 'POST',
+      url: '/auth/password',
       data,
     })),
     getMe: build.query<Me, void>({

@@ -10,4 +10,14 @@ export const access = {
   forgotHint: 'Forgot it? Your admin can give you a new one.',
   workIsKept: 'Anything you were typing has been kept.',
   switchCompany: 'Switch company',
+  welcome: 'Welcome, {{name}}',
+  choosePassword: 'Choose your password',
+  choosePasswordMessage:
+    'It replaces the one-time password, and only you will know it.',
+  currentPassword: 'Current password',
+  newPassword: 'New password',
+  newPasswordHint: 'At least {{limit, number}} characters',
+  repeatPassword: 'Repeat new password',
+  savePassword: 'Save password',
+  passwordSaved: 'Password saved',
 };

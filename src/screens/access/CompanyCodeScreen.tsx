@@ -1,5 +1,6 @@
 import { companyCode } from '@installbay/domain/company';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Compass from 'lucide-react-native/icons/compass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
@@ -7,12 +8,15 @@ import {
   BrandScreen,
   Button,
   Card,
+  Column,
   Glyph,
   RECORD_ICONS,
   SaveProblem,
   TextField,
 } from '@/components';
 import { useForm } from '@/hooks/useForm';
+import type { ScreenProps } from '@/navigation/types';
+import { TrackingAppPointer } from '@/screens/explore/TrackingAppPointer';
 import { sessionService } from '@/services/session.service';
 import { useStoreDispatch } from '@/store/hooks';
 import { companyChosen } from '@/store/session.slice';
@@ -20,7 +24,9 @@ import { Masthead } from './Masthead';
 
 const schema = v.object({ code: companyCode });
 
-export function CompanyCodeScreen(): ReactElement {
+export function CompanyCodeScreen({
+  navigation,
+}: ScreenProps<'CompanyCode'>): ReactElement {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
   const form = useForm({
@@ -59,6 +65,15 @@ export function CompanyCodeScreen(): ReactElement {
           onPress={form.submit}
         />
       </Card>
+      <Column grows>
+        <Button
+          label={t('explore.title')}
+          icon={Compass}
+          look="glass"
+          onPress={() => navigation.navigate('Explore')}
+        />
+      </Column>
+      <TrackingAppPointer />
     </BrandScreen>
   );
 }

@@ -1,47 +1,65 @@
-import LogOut from 'lucide-react-native/icons/log-out';
-import { Fragment, useState, type ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Body,
-  Button,
-  ConfirmSheet,
+  Card,
   Header,
-  Monogram,
+  Hero,
+  Identity,
   Pill,
+  RECORD_ICONS,
   RecordRow,
   RowGroup,
   Screen,
   SectionTitle,
 } from '@/components';
 import { useSession } from '@/hooks/useSession';
-import { useSignOut } from '@/hooks/useSignOut';
-import { MENU_GROUPS } from '@/navigation/area';
+import { MENU_GROUPS, type MenuEntry } from '@/navigation/area';
 import { placesFor } from '@/navigation/areas';
 import { useStack } from '@/navigation/useStack';
+import { spacing, type Tone } from '@/theme';
+import { AppVersion } from './AppVersion';
+import { SignOutButton } from './SignOutButton';
+
+const GROUP_TONES: Record<MenuEntry['group'], Tone> = {
+  work: 'neutral',
+  money: 'success',
+  company: 'accent',
+  account: 'neutral',
+};
 
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
   const stack = useStack();
   const { staff, role, company, can } = useSession();
-  const { signOut } = useSignOut();
-  const [isSigningOut, setIsSigningOut] = useState(false);
   const { menu } = placesFor(can);
   const groups = MENU_GROUPS.filter(group =>
     menu.some(entry => entry.group === group),
   );
+  const companyCard = (
+    <Card isRaised style={styles.companyCard}>
+      <RecordRow
+        icon={RECORD_ICONS.customer}
+        tone="brand"
+        title={company.name}
+        subtitle={t('settings.companyCode', { code: company.code })}
+      />
+    </Card>
+  );
 
   return (
     <Screen>
-      <Header title={t('settings.more')} subtitle={company.name} />
+      <Header title={t('settings.more')} glows />
       <Body>
-        <RowGroup>
-          <RecordRow
-            leading={<Monogram of={staff.name} />}
+        <Hero card={companyCard}>
+          <Identity
+            mark={staff.name}
             title={staff.name}
-            subtitle={staff.email}
-            trailing={<Pill label={role.name} />}
+            lines={[staff.email]}
+            badges={<Pill label={role.name} tone="accent" />}
           />
-        </RowGroup>
+        </Hero>
         {groups.map(group => (
           <Fragment key={group}>
             <SectionTitle title={t(`settings.groups.${group}`)} />
@@ -52,6 +70,7 @@ export function MoreScreen(): ReactElement {
                   <RecordRow
                     key={entry.label}
                     icon={entry.icon}
+                    tone={GROUP_TONES[group]}
                     title={t(entry.label)}
                     subtitle={t(entry.hint)}
                     onPress={() => entry.open(stack)}
@@ -60,21 +79,13 @@ export function MoreScreen(): ReactElement {
             </RowGroup>
           </Fragment>
         ))}
-        <Button
-          label={t('settings.signOut')}
-          icon={LogOut}
-          look="outline"
-          onPress={() => setIsSigningOut(true)}
-        />
+        <SignOutButton />
+        <AppVersion />
       </Body>
-      {isSigningOut && (
-        <ConfirmSheet
-          title={t('settings.signOutTitle')}
-          message={t('settings.signOutMessage')}
-          confirm={{ label: t('settings.signOut'), onPress: signOut }}
-          onClose={() => setIsSigningOut(false)}
-        />
-      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  companyCard: { paddingVertical: spacing.tight },
+});
