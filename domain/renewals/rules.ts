@@ -1,4 +1,5 @@
 import type { Day } from '../days';
+import { isMoreThan } from '../money';
 import { refusal, type Refusal } from '../refusals';
 import type { Renewal } from './types';
 
@@ -28,4 +29,21 @@ export function isCallDue(
 ): boolean {
   const nextDate = lastFollowUp?.nextDate;
   return nextDate ? nextDate <= today : false;
+}
+
+export function hasFee({ renewalFee }: Renewal): boolean {
+  return isMoreThan(renewalFee, '0');
+}
+
+/** What keeps a vehicle from being chased and renewed in the usual way. */
+export type Obstacle = 'customerDeleted' | 'pending' | 'removed' | 'noFee';
+
+export function obstacleTo(renewal: Renewal): Obstacle | null {
+  if (renewal.customerDeletedAt) {
+    return 'customerDeleted';
+  }
+  if (renewal.status !== 'active') {
+    return renewal.status;
+  }
+  return hasFee(renewal) ? null : 'noFee';
 }

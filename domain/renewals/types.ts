@@ -1,7 +1,8 @@
+import type { Payment } from '../billing/types';
 import type { Day, Instant } from '../days';
 import type { Money } from '../money';
 import type { Page } from '../paging';
-import type { VehicleStatus } from '../vehicles/types';
+import type { Vehicle, VehicleStatus } from '../vehicles/types';
 
 export const QUEUE_STATES = ['due', 'overdue'] as const;
 export type QueueState = (typeof QUEUE_STATES)[number];
@@ -40,6 +41,11 @@ export interface Renewal {
   customerPhone: string;
   customerDeletedAt: Instant | null;
   lastFollowUp: Pick<FollowUp, 'outcome' | 'nextDate' | 'createdAt'> | null;
+}
+
+export interface RenewalDetail extends Renewal, Omit<Vehicle, 'renewalFee'> {
+  /** Made since the expiry last moved. Left out for someone who may not see billing. */
+  partPayments?: Payment[];
 }
 
 export type QueueTotals = Record<QueueState, { count: number; fees: Money }>;

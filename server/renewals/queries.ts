@@ -1,4 +1,4 @@
-import type { Day } from '@installbay/domain/days';
+import type { Day, Instant } from '@installbay/domain/days';
 import type { Money } from '@installbay/domain/money';
 import type { RenewalFilter } from '@installbay/domain/renewals/schemas';
 import { lastDueDay } from '@installbay/domain/renewals/timing';
@@ -43,7 +43,10 @@ function selectRenewals({ db }: Context): RenewalQuery {
           .select([
             'followUps.outcome',
             'followUps.nextDate',
-            'followUps.createdAt',
+            // Inside JSON, PostgreSQL would write the moment in its own zone.
+            sql<Instant>`to_char(follow_ups.created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`.as(
+              'createdAt',
+            ),
           ])
           .whereRef('followUps.vehicleId', '=', 'vehicles.id')
           .whereRef('followUps.customerId', '=', 'vehicles.customerId')

@@ -7,8 +7,9 @@ import {
 import { noInput, route, type Route } from '../http/route';
 import { addFollowUp } from './addFollowUp';
 import { changeExpiry } from './changeExpiry';
+import { getRenewalDetail } from './getRenewalDetail';
 import { listFollowUps } from './listFollowUps';
-import { getRenewal, listRenewals } from './queries';
+import { listRenewals } from './queries';
 
 /** A renewal's id is its vehicle's. */
 export const renewalRoutes: Route[] = [
@@ -24,7 +25,7 @@ export const renewalRoutes: Route[] = [
     path: '/renewals/:id',
     allow: ['renewals.work'],
     input: noInput,
-    handle: (context, { id }) => getRenewal(context, id),
+    handle: (context, { id }) => getRenewalDetail(context, id),
   }),
   route({
     method: 'GET',

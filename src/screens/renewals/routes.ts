@@ -1,4 +1,7 @@
+import type { QueueState, Renewal } from '@installbay/domain/renewals/types';
+
 export type RenewalRoutes = {
-  RenewalList: { state?: 'due' | 'overdue' } | undefined;
+  RenewalList: { state?: QueueState } | undefined;
   Renewal: { vehicleId: string };
+  NewFollowUp: Pick<Renewal, 'id' | 'plate' | 'customerName'>;
 };

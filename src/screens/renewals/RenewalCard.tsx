@@ -1,0 +1,98 @@
+import { isCallDue } from '@installbay/domain/renewals/rules';
+import type { Renewal } from '@installbay/domain/renewals/types';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import PhoneCall from 'lucide-react-native/icons/phone-call';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card, Column, Glyph, Plate, Row, Text } from '@/components';
+import { useDates } from '@/hooks/useDates';
+import { useLinks } from '@/hooks/useLinks';
+import { useFormat } from '@/i18n/wording';
+import { colors, corners, spacing } from '@/theme';
+import { dotted } from '@/utils/dotted';
+import { RenewalPill } from './RenewalPill';
+
+export function RenewalCard({ renewal }: { renewal: Renewal }): ReactElement {
+  const format = useFormat();
+  const needsCall = isCallDue(renewal, useDates().today);
+  const ink = needsCall ? 'accentText' : 'muted';
+  const followUp = useFollowUpSummary(renewal);
+  return (
+    <Card
+      onPress={useLinks().renewal(renewal.id)}
+      style={needsCall && styles.edged}
+    >
+      <Column gap="tight">
+        <Row>
+          <Column grows>
+            <Plate plate={renewal.plate} />
+          </Column>
+          <RenewalPill renewal={renewal} />
+        </Row>
+        <Row align="flex-start">
+          <Text variant="strong" numberOfLines={2} style={styles.words}>
+            {renewal.customerName}
+          </Text>
+          <Text variant="heading">{format.money(renewal.renewalFee)}</Text>
+        </Row>
+      </Column>
+      <View style={[styles.foot, needsCall && styles.tinted]}>
+        <Glyph
+          icon={needsCall ? PhoneCall : MessageSquare}
+          color={ink}
+          size={16}
+        />
+        <Text
+          variant={needsCall ? 'control' : 'secondary'}
+          color={ink}
+          style={styles.words}
+        >
+          {followUp}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+function useFollowUpSummary({ lastFollowUp }: Renewal): string {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { today, dayOf, nameDay } = useDates();
+  if (!lastFollowUp) {
+    return t('renewals.noFollowUp');
+  }
+  const { nextDate, createdAt } = lastFollowUp;
+  const outcome = t(`followUpOutcome.${lastFollowUp.outcome}`);
+  if (!nextDate) {
+    return dotted(outcome, nameDay(dayOf(createdAt)));
+  }
+  if (nextDate === today) {
+    return dotted(outcome, t('renewals.callToday'));
+  }
+  const sentence = nextDate < today ? 'renewals.callMissed' : 'renewals.callOn';
+  return dotted(outcome, t(sentence, { day: format.shortDay(nextDate) }));
+}
+
+const styles = StyleSheet.create({
+  edged: { borderColor: colors.accent },
+  words: { flex: 1 },
+  // Reaches through the card's padding to its edges.
+  foot: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+    marginHorizontal: -spacing.inside,
+    marginBottom: -spacing.inside,
+    paddingHorizontal: spacing.inside,
+    paddingVertical: 10,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+    borderBottomLeftRadius: corners.card - 1,
+    borderBottomRightRadius: corners.card - 1,
+  },
+  tinted: {
+    borderTopColor: colors.accentTint,
+    backgroundColor: colors.accentTint,
+  },
+});
