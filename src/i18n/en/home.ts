@@ -1,3 +1,61 @@
 export const home = {
   title: 'Home',
+  receivables: 'Receivables',
+  unpaidInvoices_zero: 'No unpaid invoices',
+  unpaidInvoices_one: '{{count, number}} unpaid invoice',
+  unpaidInvoices_other: '{{count, number}} unpaid invoices',
+  dueCaption: 'Renewals in 30 days',
+  overdueCaption: 'Renewals to chase',
+  jobsToday: 'Jobs today',
+  jobsCaption: '{{scheduled, number}} to do · {{completed, number}} done',
+  lowStock: 'Low stock',
+  lowStockCaption: 'Models to reorder',
+  nothingToShow: 'Your role has no daily figures',
+  nothingToShowMessage:
+    'Everything that you can open is in the tabs below. An admin can give your role more.',
+
+  actions: {
+    newJob: 'New job',
+    customers: 'Customers',
+    invoices: 'Invoices',
+    receive: 'Receive',
+    reports: 'Reports',
+    staff: 'Staff',
+    settings: 'Settings',
+  },
+
+  firstSteps: {
+    title: 'Get started',
+    progress: '{{done}} of {{total}} done',
+    stock: 'Receive your stock',
+    stockHint: 'Scan your trackers and SIMs in, or paste a list',
+    customer: 'Add your first customer',
+    customerHint: 'Then their vehicles, with fees and renewal dates',
+    staff: 'Add your team',
+    staffHint: 'Each person gets a role and a sign-in',
+    job: 'Book the first install',
+    jobHint: 'Completing it starts the vehicle’s first year',
+  },
+
+  search: {
+    hint: 'Name, plate, number or IMEI',
+    matching: 'Matching “{{query}}”',
+    whatToType: 'What you can find',
+    kinds: {
+      customer: 'Customers',
+      vehicle: 'Vehicles',
+      job: 'Jobs',
+      invoice: 'Invoices',
+      device: 'Devices',
+      sim: 'SIMs',
+    },
+    by: {
+      customer: 'By name or phone number',
+      vehicle: 'By any part of the plate',
+      job: 'By job number, plate or customer',
+      invoice: 'By invoice number or customer',
+      device: 'By any part of the IMEI or serial',
+      sim: 'By any part of the ICCID or phone number',
+    },
+  },
 };

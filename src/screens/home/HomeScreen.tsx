@@ -1,39 +1,78 @@
+import { searchableBy } from '@installbay/domain/home/search';
+import SearchIcon from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   Body,
+  Card,
   Header,
   Hero,
+  IconButton,
   Monogram,
   Pending,
-  SavedDataBanner,
   Screen,
+  Skeleton,
 } from '@/components';
-import { useRead } from '@/hooks/useRead';
+import { useRead, type Read } from '@/hooks/useRead';
 import { useSession } from '@/hooks/useSession';
-import {
-  WorkDayFigures,
-  WorkDaySections,
-} from '@/screens/jobs/workDay/WorkDay';
+import { useStack } from '@/navigation/useStack';
+import { ScanToOpenButton } from '@/screens/stock/ScanToOpenButton';
 import { homeService } from '@/services/home.service';
+import { HomeSections } from './HomeSections';
+import { LeadCard } from './LeadCard';
 
 export function HomeScreen(): ReactElement {
-  const { staff, company } = useSession();
-  const home = useRead(homeService.getHome, undefined);
-  const work = home.data?.work;
+  const { t } = useTranslation();
+  const stack = useStack();
+  const { staff, role, company, can } = useSession();
+  const read = useRead(homeService.getHome, undefined);
+  const home = read.data;
   return (
     <Screen>
       <Header
         title={staff.name}
         subtitle={company.name}
         leading={<Monogram of={staff.name} look="person" />}
+        actions={
+          <>
+            {searchableBy(role).length > 0 && (
+              <IconButton
+                label={t('common.search')}
+                icon={SearchIcon}
+                tone="glass"
+                onPress={() => stack.push('Search')}
+              />
+            )}
+            {can('stock.view') && <ScanToOpenButton />}
+          </>
+        }
         glows
       />
-      <SavedDataBanner savedAt={home.savedAt} />
-      <Body onRefresh={home.refresh}>
-        {!home.data && <Pending read={home} shape={[1, 2, 3]} />}
-        {work && <Hero card={<WorkDayFigures work={work} />} />}
-        {work && <WorkDaySections work={work} />}
+      <Body onRefresh={read.refresh}>
+        {home ? (
+          <>
+            <Hero card={<LeadCard home={home} />} savedAt={read.savedAt} />
+            <HomeSections home={home} />
+          </>
+        ) : (
+          <PendingHome read={read} />
+        )}
       </Body>
     </Screen>
+  );
+}
+
+function PendingHome({ read }: { read: Read<unknown> }): ReactElement {
+  if (!read.failure) {
+    return <Hero card={<Skeleton shape={[1, 2, 3]} />} />;
+  }
+  return (
+    <Hero
+      card={
+        <Card isRaised>
+          <Pending read={read} />
+        </Card>
+      }
+    />
   );
 }
