@@ -29,6 +29,9 @@ const TWO_WAY_PIECES = new RegExp(
   'gu',
 );
 
+// pdfkit throws on a mark over these two Arabic signs, and one name must not fail a report.
+const UNPLACEABLE_MARKS = /(?<=[\u0674\u06e6])[\p{M}\p{Cf}]+/gu;
+
 /** Text reads in the direction of its first letter. */
 export function directionOf(text: string): Direction {
   return /^\P{L}*\p{sc=Arabic}/u.test(text) ? 'rtl' : 'ltr';
@@ -38,7 +41,7 @@ export function directionOf(text: string): Direction {
 export function runsOf(line: string, direction: Direction): Run[] {
   const pieces =
     direction === 'rtl' || /\p{scx=Arabic}/u.test(line)
-      ? inVisualOrder(line, direction)
+      ? inVisualOrder(line.replace(UNPLACEABLE_MARKS, ''), direction)
       : (line.match(LEFT_TO_RIGHT_PIECES) ?? []);
   return pieces.map(text => ({ text, face: faceOf(text) }));
 }

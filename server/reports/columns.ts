@@ -1,46 +1,67 @@
 import { dayOf } from '@installbay/domain/days';
+import type { MessageKey } from '@installbay/domain/wording';
 import type { Context } from '../context';
-import type { Column, NumberColumn, ReportRow, TextColumn } from './definition';
+import type {
+  Column,
+  Heading,
+  NumberColumn,
+  ReportRow,
+  TextColumn,
+} from './definition';
 
-type Words<Key> = Key extends `reportColumn.${infer Word}` ? Word : never;
-type Word = Words<Column<unknown>['heading']>;
 type Reader<Row> = TextColumn<Row>['read'];
 
 /** In place of a width, for a column that a page has no room for. */
 export const CSV_ONLY = undefined;
 
 export function textColumn<Row>(
-  word: Word,
+  heading: Heading,
   width: number | typeof CSV_ONLY,
   read: Reader<Row>,
 ): Column<Row> {
-  return { type: 'text', heading: `reportColumn.${word}`, width, read };
+  return { type: 'text', heading, width, read };
 }
 
-export function dayColumn<Row>(word: Word, read: Reader<Row>): Column<Row> {
-  return { type: 'day', heading: `reportColumn.${word}`, width: 66, read };
+/** A column of our own words. Each is translated once, as that costs more than the rest of a row. */
+export function wordColumn<Row>(
+  heading: Heading,
+  width: number,
+  keyOf: (row: Row) => MessageKey | null,
+): Column<Row> {
+  const translated: Record<string, string> = {};
+  return textColumn(heading, width, (row, { wording }) => {
+    const key = keyOf(row);
+    return key && (translated[`${wording.language}:${key}`] ??= wording.t(key));
+  });
+}
+
+export function dayColumn<Row>(
+  heading: Heading,
+  read: Reader<Row>,
+): Column<Row> {
+  return { type: 'day', heading, width: 66, read };
 }
 
 export function amountColumn<Row>(
-  word: Word,
+  heading: Heading,
   field: NumberColumn<Row>['field'],
 ): Column<Row> {
-  return { type: 'amount', heading: `reportColumn.${word}`, width: 76, field };
+  return { type: 'amount', heading, width: 76, field };
 }
 
 export function countColumn<Row>(
-  word: Word,
+  heading: Heading,
   field: NumberColumn<Row>['field'],
 ): Column<Row> {
-  return { type: 'count', heading: `reportColumn.${word}`, width: 42, field };
+  return { type: 'count', heading, width: 42, field };
 }
 
 export function dayOfRow({ at }: ReportRow, { company }: Context): string {
   return dayOf(at, company.timeZone);
 }
 
-export function categoryOfRow(row: ReportRow, { wording }: Context): string {
-  return wording.t(`reportRow.${row.category}`);
+export function categoryOfRow({ category }: ReportRow): MessageKey {
+  return `reportRow.${category}`;
 }
 
 /** A cell before it is formatted: text, a day or a decimal string. Empty if there is none. */

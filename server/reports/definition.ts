@@ -1,4 +1,5 @@
 import type { Instant } from '@installbay/domain/days';
+import type { reportWords } from '@installbay/domain/messages/en/reports';
 import type { Money } from '@installbay/domain/money';
 import type { DayRange } from '@installbay/domain/reports/ranges';
 import type {
@@ -24,7 +25,7 @@ export interface ReportRow<Name extends ReportName = ReportName> {
   barLabel: string | null;
 }
 
-type Heading = Extract<MessageKey, `reportColumn.${string}`>;
+export type Heading = keyof typeof reportWords.reportColumn;
 
 export interface TextColumn<Row> {
   type: 'text' | 'day';

@@ -1,8 +1,8 @@
 import { decimalMarkOf } from '@installbay/domain/amounts';
 import type { DayRange } from '@installbay/domain/reports/ranges';
 import { Semaphore } from 'async-mutex';
-import { stringify } from 'csv-stringify';
-import type { Readable, Writable } from 'node:stream';
+import { stringify, type Options } from 'csv-stringify/sync';
+import { PassThrough, type Readable, type Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import type { Context } from '../context';
 import { readCell } from './columns';
@@ -16,6 +16,9 @@ const STALLED_MILLISECONDS = 60_000;
 const STARTS_LIKE_FORMULA = /^[=+\-@\t\r＝＋－＠]/;
 const LOOKS_LIKE_NUMBER = /^\d+(e\d+)?$/i;
 
+// Quoted, so that a spreadsheet which splits on another one starts no cell inside a name.
+const ANY_SEPARATOR = /[;\t\r\n]|,\D/;
+
 // A download holds a connection while it lasts, so any more wait and leave the pool to others.
 const downloads = new Semaphore(4);
 
@@ -25,33 +28,12 @@ export function reportCsv<Row extends ReportRow>(
   report: Report<Row>,
   range: DayRange,
 ): Readable {
-  const { t, locale } = context.wording;
-  const decimalMark = decimalMarkOf(locale);
-  const csv = stringify({
-    // Without the byte order mark, Excel garbles accents.
-    bom: true,
-    // Where the comma marks decimals, spreadsheets expect semicolons between cells.
-    delimiter: decimalMark === ',' ? ';' : ',',
-    // One that is set up otherwise must not find the start of a cell inside a name.
-    quoted_match: /[,;\t\r\n]/,
-    record_delimiter: 'windows',
-  });
-
-  async function* records(snapshot: Context): AsyncGenerator<string[]> {
-    yield report.columns.map(column => t(column.heading));
-    for await (const row of streamRows(snapshot, report, range)) {
-      yield report.columns.map(column => {
-        const cell = readCell(column, row, context);
-        return 'field' in column
-          ? cell.replace('.', decimalMark)
-          : asText(cell);
-      });
-    }
-  }
-
+  const csv = new PassThrough();
   downloads
     .runExclusive(() =>
-      inSnapshot(context, snapshot => pipeUntilStalled(records(snapshot), csv)),
+      inSnapshot(context, snapshot =>
+        pipeUntilStalled(writeLines(snapshot, report, range), csv),
+      ),
     )
     .catch(error => csv.destroy(error));
   return csv;
@@ -59,12 +41,43 @@ export function reportCsv<Row extends ReportRow>(
 
 /** A phone that loses its signal never hangs up, so a reader who stops reading is cut off. */
 async function pipeUntilStalled(
-  records: AsyncIterable<string[]>,
+  lines: AsyncIterable<string>,
   csv: Writable,
 ): Promise<void> {
   const stall = setTimeout(() => csv.destroy(), STALLED_MILLISECONDS);
   csv.on('drain', () => stall.refresh());
-  await pipeline(records, csv).finally(() => clearTimeout(stall));
+  await pipeline(lines, csv).finally(() => clearTimeout(stall));
+}
+
+async function* writeLines<Row extends ReportRow>(
+  context: Context,
+  report: Report<Row>,
+  range: DayRange,
+): AsyncGenerator<string> {
+  const { t, locale } = context.wording;
+  const decimalMark = decimalMarkOf(locale);
+  const dialect: Options = {
+    // Where the comma marks decimals, spreadsheets expect semicolons between cells.
+    delimiter: decimalMark === ',' ? ';' : ',',
+    quoted_match: ANY_SEPARATOR,
+    record_delimiter: 'windows',
+  };
+
+  function cellsOf(row: Row): string[] {
+    return report.columns.map(column => {
+      const cell = readCell(column, row, context);
+      return 'field' in column ? cell.replace('.', decimalMark) : asText(cell);
+    });
+  }
+
+  const headings = report.columns.map(({ heading }) =>
+    t(`reportColumn.${heading}`),
+  );
+  // Without the byte order mark, Excel garbles accents.
+  yield stringify([headings], { ...dialect, bom: true });
+  for await (const rows of readInBatches(context, report, range)) {
+    yield stringify(rows.map(cellsOf), dialect);
+  }
 }
 
 function asText(cell: string): string {

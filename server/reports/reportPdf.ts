@@ -14,7 +14,7 @@ import { renderPdf } from '../pdf/renderPdf';
 import type { Table, TableRow } from '../pdf/table';
 import { readCell } from './columns';
 import type { Column, Report, ReportRow } from './definition';
-import { inSnapshot, selectRows } from './rows';
+import { inSnapshot, readInBatches } from './rows';
 import { readTotals, type Totals } from './totals';
 
 /** Reads everything first, so that no connection is held while the pages are drawn. */
@@ -27,10 +27,11 @@ export async function reportPdf<Row extends ReportRow>(
   const { totals, rows } = await inSnapshot(context, async snapshot => {
     const read = await readTotals(snapshot, report, range);
     checkFitsPdf(read.rowCount);
-    return {
-      totals: read,
-      rows: await selectRows(snapshot, report, range).execute(),
-    };
+    const all: Row[] = [];
+    for await (const batch of readInBatches(snapshot, report, range)) {
+      all.push(...batch);
+    }
+    return { totals: read, rows: all };
   });
   return renderPdf(context, {
     layout: 'landscape',
@@ -127,7 +128,7 @@ function rowTable<Row extends ReportRow>(
 
   return {
     columns: printed.map(column => ({
-      heading: t(column.heading),
+      heading: t(`reportColumn.${column.heading}`),
       width: column.width,
       isNumber: 'field' in column,
     })),

@@ -11,7 +11,7 @@ type Entries<Result> = SelectQueryBuilder<
   Result
 >;
 
-const BATCH_ROWS = 500;
+const BATCH_ROWS = 250;
 
 /** Whether a moment falls on one of the range's days, on the company's clock. */
 export function isDuring(
@@ -48,18 +48,18 @@ export function selectRows<Row extends ReportRow>(
 }
 
 /** Call it inside `inSnapshot`: the cursor lasts as long as its transaction. */
-export async function* streamRows<Row extends ReportRow>(
+export async function* readInBatches<Row extends ReportRow>(
   context: Context,
   report: Report<Row>,
   range: DayRange,
-): AsyncGenerator<Row> {
+): AsyncGenerator<Row[]> {
   const query = selectRows(context, report, range);
   await sql`declare report no scroll cursor for ${query}`.execute(context.db);
   const fetch = sql<Row>`fetch ${sql.lit(BATCH_ROWS)} from report`;
   let batch: Row[];
   do {
     batch = (await fetch.execute(context.db)).rows;
-    yield* batch;
+    yield batch;
   } while (batch.length === BATCH_ROWS);
 }
 

@@ -6,6 +6,7 @@ export function fakeFiles() {
   const saved = new Map<string, Buffer>();
   const opened: string[] = [];
   const shared: string[] = [];
+  let beforeSaving = async () => {};
 
   const adapter: Files = {
     async download({ url, token, name, type }) {
@@ -13,6 +14,7 @@ export function fakeFiles() {
       if (status !== 200 || !headers.get('content-type').startsWith(type)) {
         return { status, body };
       }
+      await beforeSaving();
       saved.set(name, body);
       return { file: { path: name, type } };
     },
@@ -25,5 +27,20 @@ export function fakeFiles() {
     removeAll: async () => saved.clear(),
   };
 
-  return { adapter, saved, opened, shared };
+  /** Keeps a file on its way: the server has sent it, and it is saved only on `finish`. */
+  function holdNextDownload() {
+    let release: () => void;
+    const released = new Promise<void>(resolve => {
+      release = resolve;
+    });
+    const received = new Promise<void>(resolve => {
+      beforeSaving = () => {
+        resolve();
+        return released;
+      };
+    });
+    return { received, finish: async () => release() };
+  }
+
+  return { adapter, saved, opened, shared, holdNextDownload };
 }

@@ -5,6 +5,7 @@ import {
   dayColumn,
   dayOfRow,
   textColumn,
+  wordColumn,
 } from '../columns';
 import type { Report, ReportRow } from '../definition';
 import { isDuring } from '../rows';
@@ -45,7 +46,7 @@ export const commissions: Report<LedgerRow> = {
   columns: [
     dayColumn('date', dayOfRow),
     textColumn('staffMember', 150, row => row.barLabel),
-    textColumn('source', 80, categoryOfRow),
+    wordColumn('source', 80, categoryOfRow),
     textColumn('job', 64, row => row.job),
     textColumn('plate', 70, row => row.plate),
     textColumn('customer', 210, row => row.customer),

@@ -7,6 +7,7 @@ import {
   dayColumn,
   dayOfRow,
   textColumn,
+  wordColumn,
 } from '../columns';
 import type { Report, ReportRow } from '../definition';
 import { isDuring } from '../rows';
@@ -57,13 +58,9 @@ export const jobs: Report<ReportedJob> = {
   columns: [
     dayColumn('date', dayOfRow),
     textColumn('job', 58, row => row.number),
-    textColumn('type', 54, (row, { wording }) =>
-      wording.t(`jobType.${row.type}`),
-    ),
-    textColumn('status', 64, (row, context) =>
-      row.workDone
-        ? context.wording.t('jobStatus.completed')
-        : categoryOfRow(row, context),
+    wordColumn('type', 54, row => `jobType.${row.type}`),
+    wordColumn('status', 64, row =>
+      row.workDone ? 'jobStatus.completed' : categoryOfRow(row),
     ),
     textColumn('plate', 56, row => row.plate),
     textColumn('customer', 140, row => row.customer),

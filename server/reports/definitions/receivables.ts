@@ -1,7 +1,13 @@
 import type { Day } from '@installbay/domain/days';
 import type { Money } from '@installbay/domain/money';
 import { sql } from 'kysely';
-import { amountColumn, dayColumn, dayOfRow, textColumn } from '../columns';
+import {
+  amountColumn,
+  dayColumn,
+  dayOfRow,
+  textColumn,
+  wordColumn,
+} from '../columns';
 import type { Report, ReportRow } from '../definition';
 import { isDuring } from '../rows';
 
@@ -54,7 +60,7 @@ export const receivables: Report<UnpaidInvoice> = {
     textColumn('customer', 180, row => row.customer),
     textColumn('phone', 86, row => row.phone),
     dayColumn('dueDate', row => row.dueDate),
-    textColumn('age', 88, (row, { wording }) => wording.t(AGES[row.barId])),
+    wordColumn('age', 88, row => AGES[row.barId]),
     amountColumn('invoiced', 'total'),
     amountColumn('paid', 'paid'),
     amountColumn('balance', 'amount'),

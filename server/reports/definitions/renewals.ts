@@ -11,6 +11,7 @@ import {
   dayColumn,
   dayOfRow,
   textColumn,
+  wordColumn,
 } from '../columns';
 import type { Report, ReportRow } from '../definition';
 import { isDuring } from '../rows';
@@ -87,14 +88,10 @@ export const renewals: Report<PaymentOrExpiry> = {
     textColumn('plate', 58, row => row.plate),
     textColumn('customer', 130, row => row.customer),
     textColumn('phone', 86, row => row.phone),
-    textColumn('status', 74, categoryOfRow),
+    wordColumn('status', 74, categoryOfRow),
     dayColumn('expiry', row => row.expiry),
     textColumn('receipt', 62, row => row.receipt),
-    textColumn(
-      'method',
-      56,
-      ({ barId }, { wording }) => barId && wording.t(METHODS[barId]),
-    ),
+    wordColumn('method', 56, row => row.barId && METHODS[row.barId]),
     textColumn('reference', CSV_ONLY, row => row.reference),
     amountColumn('feeDue', 'feeDue'),
     amountColumn('collected', 'collected'),

@@ -8,6 +8,7 @@ import {
   dayColumn,
   dayOfRow,
   textColumn,
+  wordColumn,
 } from '../columns';
 import type { Report, ReportRow } from '../definition';
 import { isDuring } from '../rows';
@@ -57,16 +58,12 @@ export const stock: Report<Movement> = {
     where ${isDuring('movements.createdAt', range, context)}`,
   columns: [
     dayColumn('date', dayOfRow),
-    textColumn('type', 54, (row, { wording }) =>
-      wording.t(`unitKind.${row.kind}`),
-    ),
+    wordColumn('type', 54, row => `unitKind.${row.kind}`),
     textColumn('product', 104, row => row.barLabel),
     textColumn('identifier', 116, row => groupIdentifier(row.identifier)),
     textColumn('alias', CSV_ONLY, row => row.alias),
-    textColumn('movement', 62, categoryOfRow),
-    textColumn('newStatus', 66, (row, { wording }) =>
-      wording.t(`unitStatus.${row.toStatus}`),
-    ),
+    wordColumn('movement', 62, categoryOfRow),
+    wordColumn('newStatus', 66, row => `unitStatus.${row.toStatus}`),
     textColumn('plate', 62, row => row.plate),
     textColumn('job', 60, row => row.job),
     textColumn('staffMember', 96, row => row.person),
