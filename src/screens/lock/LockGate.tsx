@@ -19,18 +19,17 @@ import { usePrompt } from './usePrompt';
 export function LockGate({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const store = useWholeStore();
-  const prompt = usePrompt();
   const { askForPassword } = useSignOut();
   const lock = useStoreState(state => state.lock);
   const isSignedIn = useStoreState(state => state.session.token !== null);
   const isLocked = isSignedIn && lock.isLocked;
 
-  async function unlock(): Promise<void> {
-    store.dispatch(unlockTried(await prompt(t('lock.prompt'))));
+  const unlock = usePrompt(t('lock.prompt'), result => {
+    store.dispatch(unlockTried(result));
     if (selectTriesLeft(store.getState()) === 0) {
       askForPassword();
     }
-  }
+  });
 
   function renderCover(): ReactElement | null {
     if (isLocked) {

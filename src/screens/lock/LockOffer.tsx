@@ -9,7 +9,7 @@ import { useLockChoice } from './useLockChoice';
 export function LockOffer(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
-  const { isEnrolled, choose } = useLockChoice();
+  const { isEnrolled, toggle } = useLockChoice();
   if (!isEnrolled) {
     return null;
   }
@@ -17,7 +17,7 @@ export function LockOffer(): ReactElement | null {
     <ConfirmSheet
       title={t('lock.offerTitle')}
       message={t('lock.offerMessage')}
-      confirm={{ label: t('lock.turnOn'), onPress: () => choose(true) }}
+      confirm={{ label: t('lock.turnOn'), onPress: toggle }}
       cancelLabel={t('lock.notNow')}
       onClose={() => dispatch(lockChosen(false))}
     >

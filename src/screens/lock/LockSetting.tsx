@@ -5,14 +5,14 @@ import { useLockChoice } from './useLockChoice';
 
 export function LockSetting(): ReactElement {
   const { t } = useTranslation();
-  const { isOn, isEnrolled, choose } = useLockChoice();
+  const { isOn, isEnrolled, toggle } = useLockChoice();
   return (
     <SwitchRow
       label={t('lock.setting')}
       hint={t(isEnrolled === false ? 'lock.notEnrolled' : 'lock.settingHint')}
       value={isOn}
       isDisabled={!isEnrolled && !isOn}
-      onChange={choose}
+      onChange={toggle}
     />
   );
 }

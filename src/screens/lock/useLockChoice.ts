@@ -11,14 +11,13 @@ interface LockChoice {
   isOn: boolean;
   /** Null until the phone has answered. */
   isEnrolled: boolean | null;
-  choose(isOn: boolean): void;
+  toggle(): void;
 }
 
 export function useLockChoice(): LockChoice {
   const { t } = useTranslation();
   const toast = useToast();
   const dispatch = useStoreDispatch();
-  const prompt = usePrompt();
   const { biometrics } = usePlatform();
   const isOn = useStoreState(state => state.lock.isOn === true);
   const [isEnrolled, setIsEnrolled] = useState<boolean | null>(null);
@@ -29,18 +28,19 @@ export function useLockChoice(): LockChoice {
   // The person may be coming back from adding a fingerprint.
   useOnReturn(() => biometrics.isEnrolled().then(setIsEnrolled));
 
-  async function choose(isWanted: boolean): Promise<void> {
-    // Someone who has removed their fingerprints can still turn the lock off.
-    const result = isEnrolled
-      ? await prompt(t('lock.confirmPrompt'))
-      : 'success';
+  function toggle(): void {
+    dispatch(lockChosen(!isOn));
+    toast(t(isOn ? 'lock.turnedOff' : 'lock.turnedOn'));
+  }
+
+  const confirmToggle = usePrompt(t('lock.confirmPrompt'), result => {
     if (result === 'success') {
-      dispatch(lockChosen(isWanted));
-      toast(t(isWanted ? 'lock.turnedOn' : 'lock.turnedOff'));
+      toggle();
     } else if (result !== 'cancelled') {
       toast(t('lock.notRecognised'), 'danger');
     }
-  }
+  });
 
-  return { isOn, isEnrolled, choose };
+  // Someone who has removed their fingerprints can still turn the lock off.
+  return { isOn, isEnrolled, toggle: isEnrolled === false ? toggle : confirmToggle };
 }

@@ -3,20 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { usePlatform } from '@/platform/environment';
 import type { UnlockResult } from '@/platform/types';
 
-/** Opens the system's fingerprint prompt. A second tap while it is opening counts as a cancel. */
-export function usePrompt(): (title: string) => Promise<UnlockResult> {
+/** Opens the system's fingerprint prompt, unless it is open already. */
+export function usePrompt(title: string, onResult: (result: UnlockResult) => void): () => void {
   const { t } = useTranslation();
   const { biometrics } = usePlatform();
   const isOpen = useRef(false);
-  return async title => {
+  return () => {
     if (isOpen.current) {
-      return 'cancelled';
+      return;
     }
     isOpen.current = true;
-    try {
-      return await biometrics.prompt({ title, cancel: t('common.cancel') });
-    } finally {
+    biometrics.prompt({ title, cancel: t('common.cancel') }).then(result => {
       isOpen.current = false;
-    }
+      onResult(result);
+    });
   };
 }
