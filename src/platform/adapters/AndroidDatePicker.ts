@@ -18,6 +18,14 @@ export function AndroidDatePicker({
 
   useEffect(() => {
     let openDialog: Dialog;
+    let isMounted = true;
+
+    function onDismiss(): void {
+      // The library also reports the dismissal that unmounting asks for.
+      if (isMounted) {
+        cancel();
+      }
+    }
 
     function ask(
       dialog: Dialog,
@@ -30,8 +38,8 @@ export function AndroidDatePicker({
         value: from,
         timeZoneName: timeZone,
         onValueChange: (_event, answer) => onAnswer(answer),
-        onDismiss: () => cancel(),
-        onError: () => cancel(),
+        onDismiss,
+        onError: onDismiss,
       });
     }
 
@@ -39,6 +47,7 @@ export function AndroidDatePicker({
       mode === 'date' ? pick(day) : ask('time', day, moment => pick(moment)),
     );
     return () => {
+      isMounted = false;
       DateTimePickerAndroid.dismiss(openDialog);
     };
   }, [mode, timeZone]);

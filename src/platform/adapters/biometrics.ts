@@ -31,11 +31,13 @@ function resultOf({ code = '', message = '' }: SystemError): UnlockResult {
 }
 
 export const biometrics: Biometrics = {
-  async isEnrolled() {
-    const { available, error } = await sensor.isSensorAvailable();
-    // iOS calls an enrolled sensor unavailable while it is locked out.
-    return available || resultOf({ message: error }) === 'lockedOut';
-  },
+  isEnrolled: () =>
+    sensor.isSensorAvailable().then(
+      // iOS calls an enrolled sensor unavailable while it is locked out.
+      ({ available, error }) =>
+        available || resultOf({ message: error }) === 'lockedOut',
+      () => false,
+    ),
   prompt: ({ title, cancel }) =>
     sensorOrPin
       .simplePrompt({ promptMessage: title, cancelButtonText: cancel })

@@ -65,10 +65,12 @@ test('a form that renders again does not open a second dialog', () => {
   expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
 });
 
-test('the dialog leaves with its form', () => {
-  openPicker('date');
+test('the dialog leaves with its form, which is not a cancel', () => {
+  const { onCancel } = openPicker('date');
+  DateTimePickerAndroid.dismiss.mockImplementationOnce(dialog().onDismiss);
 
   screen.unmount();
 
   expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledWith('date');
+  expect(onCancel).not.toHaveBeenCalled();
 });

@@ -78,3 +78,11 @@ test('an iPhone is still enrolled during a lock-out', async () => {
 
   expect(await biometrics.isEnrolled()).toBe(true);
 });
+
+test('a sensor that cannot be asked counts as not enrolled', async () => {
+  mockNative.isSensorAvailable.mockRejectedValue(
+    new Error('Error detecting biometrics availability'),
+  );
+
+  expect(await biometrics.isEnrolled()).toBe(false);
+});
