@@ -3,6 +3,7 @@ import { shortText } from '../fields';
 import { LIMITS } from '../limits';
 import { refusal, type Refusal } from '../refusals';
 import { readCode } from './codes';
+import { looksMistyped } from './rules';
 import type { BatchUnit } from './schemas';
 import type { Unit, UnitKind } from './types';
 
@@ -81,6 +82,19 @@ export function unitsToReceive(
   return batch
     .filter(isUnitLine)
     .filter(line => !findings.get(line.identifier));
+}
+
+/** The lines that will be skipped, or that may be mistyped. */
+export function linesToReview(
+  batch: BatchLine[],
+  findings: Findings,
+): BatchLine[] {
+  return batch.filter(
+    line =>
+      !isUnitLine(line) ||
+      findings.get(line.identifier) ||
+      looksMistyped(line.identifier),
+  );
 }
 
 interface Total {

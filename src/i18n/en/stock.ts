@@ -169,6 +169,7 @@ export const stock = {
       unchecked: '{{total, number}} not checked',
       skipped: '{{total, number}} skipped',
     },
+    toReview: 'To review',
     new: 'New',
     check: 'Check',
     skipped: 'Skipped',

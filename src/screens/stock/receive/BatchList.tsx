@@ -1,20 +1,23 @@
 import {
   lineKey,
+  linesToReview,
   tally,
   type BatchLine,
   type Findings,
 } from '@installbay/domain/stock/batch';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { ListCell, Notice, SectionTitle } from '@/components';
+import { ListCell, Notice, SectionTitle, Segments } from '@/components';
 import { spacing } from '@/theme';
 import { dotted } from '@/utils/dotted';
 import { BatchRow, type BatchRowProps } from './BatchRow';
 
 /** In screens, counting the one in view. Each scan shifts every row that is drawn. */
 const DRAWN_HEIGHT = 7;
+/** In a longer batch, the few bad lines are hard to find by scrolling. */
+const LINES_AT_A_GLANCE = 10;
 
 interface Props extends Omit<BatchRowProps, 'line' | 'known'> {
   lines: BatchLine[];
@@ -38,19 +41,27 @@ export function BatchList({
   ...row
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const [isReviewing, setIsReviewing] = useState(false);
+  const toReview = linesToReview(lines, findings);
+  const offersReview = lines.length > LINES_AT_A_GLANCE && toReview.length > 0;
+  const shown = offersReview && isReviewing ? toReview : lines;
+  const views = [
+    { value: false, label: t('stock.all') },
+    { value: true, label: t('stock.batch.toReview'), count: toReview.length },
+  ];
   const totals = tally(lines, findings).map(({ state, total }) =>
     t(`stock.batch.tally.${state}`, { total }),
   );
   return (
     <FlatList
-      data={lines}
+      data={shown}
       keyExtractor={lineKey}
       windowSize={DRAWN_HEIGHT}
       renderItem={({ item, index }) => (
         <ListCell
           layout="rows"
           isFirst={index === 0}
-          isLast={index === lines.length - 1}
+          isLast={index === shown.length - 1}
         >
           <KeptRow {...row} line={item} known={findings.get(lineKey(item))} />
         </ListCell>
@@ -62,6 +73,13 @@ export function BatchList({
             <SectionTitle
               title={t('stock.batch.lines', { count: lines.length })}
               note={dotted(...totals)}
+            />
+          )}
+          {offersReview && (
+            <Segments
+              options={views}
+              value={isReviewing}
+              onChange={setIsReviewing}
             />
           )}
         </View>
