@@ -7,7 +7,7 @@ import { pipeline } from 'node:stream/promises';
 import type { Context } from '../context';
 import { readCell } from './columns';
 import type { Report, ReportRow } from './definition';
-import { inSnapshot, streamRows } from './rows';
+import { inSnapshot, readInBatches } from './rows';
 
 const STALLED_MILLISECONDS = 60_000;
 

@@ -4,6 +4,8 @@ import PdfParser from 'pdf2json';
 import type { TestCompany } from './company';
 import { addCustomer } from './records';
 
+const NO_LOGGING = -1;
+
 /** A report's CSV, as one object a row, keyed by heading. */
 export async function readCsv(
   { admin }: TestCompany,
@@ -21,7 +23,7 @@ export async function readPdf({ admin }: TestCompany, path: string) {
   const { Pages } = await new Promise((resolve, reject) => {
     parser.on('pdfParser_dataReady', resolve);
     parser.on('pdfParser_dataError', reject);
-    parser.parseBuffer(file);
+    parser.parseBuffer(file, NO_LOGGING);
   });
   return Pages.map(linesOf);
 }
