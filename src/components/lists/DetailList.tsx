@@ -1,25 +1,29 @@
-import type { ReactElement } from 'react';
+import type { Instant } from '@installbay/domain/days';
+import type { ReactElement, ReactNode } from 'react';
 import type { Read } from '@/hooks/useRead';
-import { SavedDataBanner } from '../feedback/SavedDataBanner';
 import { PagedList, type PagedListProps } from './PagedList';
 
-interface Props<Item> extends PagedListProps<Item> {
-  /** The read of the record that the list's header shows. */
+export interface DetailPage {
+  /** The read of the record that the header shows. */
   record: Read<unknown>;
+  /** `savedAt` is for the hero's banner. */
+  renderHeader(savedAt: Instant | null): ReactNode;
 }
 
 /** The list of a detail page. One banner and one pull serve both it and the record above it. */
 export function DetailList<Item extends { id: string }>({
   record,
+  renderHeader,
   list,
   ...listProps
-}: Props<Item>): ReactElement {
+}: DetailPage & Omit<PagedListProps<Item>, 'header'>): ReactElement {
   const refresh = (): Promise<unknown> =>
     Promise.all([record.refresh(), list.refresh()]);
   return (
-    <>
-      <SavedDataBanner savedAt={list.savedAt ?? record.savedAt} />
-      <PagedList {...listProps} list={{ ...list, refresh }} />
-    </>
+    <PagedList
+      {...listProps}
+      list={{ ...list, refresh }}
+      header={renderHeader(list.savedAt ?? record.savedAt)}
+    />
   );
 }

@@ -23,7 +23,7 @@ export const vehicles = {
     fee: 'Yearly fee',
     notSet: 'Not set',
     renewal: 'Renewal',
-    renewalHint: 'Payments, follow-ups and the expiry',
+    renewalHint: 'Payments and follow-ups',
     tracker: 'Tracker',
     trackerFitted: 'A tracker is fitted',
     noTracker: 'No tracker fitted',

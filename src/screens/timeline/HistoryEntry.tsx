@@ -9,6 +9,8 @@ import { useDates } from '@/hooks/useDates';
 import { useLinks, type Link, type Links } from '@/hooks/useLinks';
 import { describeItem } from './describeItem';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface Props {
   item: TimelineItem;
   subject: TimelineSubject;
@@ -18,7 +20,9 @@ export function HistoryEntry({ item, subject }: Props): ReactElement {
   const { t } = useTranslation();
   const links = useLinks();
   const { today, dayOf, nameDay, nameMoment } = useDates();
-  const { details = [item.staffName], ...description } = describeItem(item, t);
+  // A plate is never split between two lines.
+  const plate = item.plate && item.plate.replace(/ /g, NO_BREAK_SPACE);
+  const { details = [item.staffName], ...description } = describeItem({ ...item, plate }, t);
   const day = dayOf(item.at);
   const when = day < today ? nameDay(day) : nameMoment(item.at);
   return (

@@ -1,17 +1,14 @@
 import type { TimelineSubject } from '@installbay/domain/timeline/types';
 import Clock from 'lucide-react-native/icons/clock';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DetailList } from '@/components';
+import { DetailList, type DetailPage } from '@/components';
 import { useList } from '@/hooks/useList';
-import type { Read } from '@/hooks/useRead';
 import { customersService } from '@/services/customers.service';
 import { HistoryEntry } from './HistoryEntry';
 
-interface Props {
+interface Props extends DetailPage {
   subject: TimelineSubject;
-  record: Read<unknown>;
-  header: ReactNode;
 }
 
 /** The history of a customer or of a vehicle, latest first. */

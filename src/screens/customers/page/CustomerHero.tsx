@@ -1,15 +1,17 @@
 import type { CustomerDetail } from '@installbay/domain/customers/types';
+import type { Instant } from '@installbay/domain/days';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FiguresCard, Hero, Identity, Notice, type Figure } from '@/components';
 import { useDates } from '@/hooks/useDates';
 import { useFormat } from '@/i18n/wording';
 
-export function CustomerHero({
-  customer,
-}: {
+interface Props {
   customer: CustomerDetail;
-}): ReactElement {
+  savedAt: Instant | null;
+}
+
+export function CustomerHero({ customer, savedAt }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { dayOf } = useDates();
@@ -46,7 +48,7 @@ export function CustomerHero({
 
   return (
     <>
-      <Hero card={<FiguresCard figures={figures} />}>
+      <Hero savedAt={savedAt} card={<FiguresCard figures={figures} />}>
         <Identity
           mark={name}
           title={name}

@@ -1,3 +1,4 @@
+import type { Instant } from '@installbay/domain/days';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -38,9 +39,9 @@ export function CustomerScreen({
 
   const tabs = TABS.filter(({ needs }) => can(needs));
   const tab = tabs.find(({ name }) => name === pickedName) ?? TABS[0];
-  const header = (
+  const renderHeader = (savedAt: Instant | null): ReactElement => (
     <>
-      <CustomerHero customer={customer} />
+      <CustomerHero customer={customer} savedAt={savedAt} />
       <Segments
         options={tabs.map(({ name }) => ({
           value: name,
@@ -68,7 +69,7 @@ export function CustomerScreen({
           </>
         }
       />
-      <tab.List customer={customer} record={read} header={header} />
+      <tab.List customer={customer} record={read} renderHeader={renderHeader} />
       <CustomerFooter customer={customer} />
     </Screen>
   );

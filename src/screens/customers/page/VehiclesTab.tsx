@@ -20,7 +20,7 @@ const SMALLEST_SEARCHED_FLEET = 10;
 export function VehiclesTab({
   customer: { id, name, vehicleCount, deletedAt },
   record,
-  header,
+  renderHeader,
 }: TabProps): ReactElement {
   const { t } = useTranslation();
   const stack = useStack();
@@ -43,9 +43,9 @@ export function VehiclesTab({
       record={record}
       list={vehicles}
       layout="rows"
-      header={
+      renderHeader={savedAt => (
         <>
-          {header}
+          {renderHeader(savedAt)}
           {vehicleCount > 0 && (
             <SectionTitle
               title={t('customers.vehicleCount', { count: vehicleCount })}
@@ -60,7 +60,7 @@ export function VehiclesTab({
             />
           )}
         </>
-      }
+      )}
       renderItem={vehicle => <VehicleRow vehicle={vehicle} />}
       searched={search.query}
       empty={{

@@ -1,10 +1,6 @@
 import type { CustomerDetail } from '@installbay/domain/customers/types';
-import type { ReactNode } from 'react';
-import type { Read } from '@/hooks/useRead';
+import type { DetailPage } from '@/components';
 
-export interface TabProps {
+export interface TabProps extends DetailPage {
   customer: CustomerDetail;
-  record: Read<CustomerDetail>;
-  /** The hero and the segments, which scroll with each tab's list. */
-  header: ReactNode;
 }

@@ -1,3 +1,4 @@
+import type { Instant } from '@installbay/domain/days';
 import { isMoreThan } from '@installbay/domain/money';
 import { makeAndModel } from '@installbay/domain/vehicles/labels';
 import type { Vehicle } from '@installbay/domain/vehicles/types';
@@ -14,7 +15,12 @@ import {
 import { useFormat } from '@/i18n/wording';
 import { VehiclePill } from '../VehiclePill';
 
-export function VehicleHero({ vehicle }: { vehicle: Vehicle }): ReactElement {
+interface Props {
+  vehicle: Vehicle;
+  savedAt: Instant | null;
+}
+
+export function VehicleHero({ vehicle, savedAt }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { renewalExpiry, renewalFee } = vehicle;
@@ -30,7 +36,7 @@ export function VehicleHero({ vehicle }: { vehicle: Vehicle }): ReactElement {
     },
   ];
   return (
-    <Hero card={<FiguresCard figures={figures} />}>
+    <Hero savedAt={savedAt} card={<FiguresCard figures={figures} />}>
       <Identity
         mark={RECORD_ICONS.vehicle}
         title={

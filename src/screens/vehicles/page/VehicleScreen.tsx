@@ -29,14 +29,14 @@ export function VehicleScreen({ route }: ScreenProps<'Vehicle'>): ReactElement {
       <Timeline
         subject={{ kind: 'vehicle', id: vehicle.id }}
         record={read}
-        header={
+        renderHeader={savedAt => (
           <>
-            <VehicleHero vehicle={vehicle} />
+            <VehicleHero vehicle={vehicle} savedAt={savedAt} />
             <OwnerAndRenewal vehicle={vehicle} />
             <TrackerSection vehicle={vehicle} />
             <SectionTitle title={t('vehicles.page.history')} />
           </>
-        }
+        )}
       />
       <VehicleFooter vehicle={vehicle} />
     </Screen>
