@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { LIMITS } from '../limits';
+import { refusal, type Refusal } from '../refusals';
 import { digitsOf, tidySpaces } from '../text';
 import { unitsInCode, type BatchLine, type UnreadLine } from './batch';
 import { readCode } from './codes';
@@ -23,6 +24,9 @@ const ALIAS_HEADINGS: Record<UnitKind, RegExp> = {
 const SHORTEST_ALIAS = 5;
 // Longer than any shop barcode, and than most serials and phone numbers.
 const FEWEST_DIGITS_OF_A_NEAR_MISS = 14;
+// Room for a full batch with its headings and its other columns.
+const MOST_ROWS = LIMITS.batchUnits * 2;
+const MOST_CHARACTERS = LIMITS.batchUnits * 300;
 
 /** What a heading says about the rows under it. */
 interface Columns {
@@ -31,19 +35,27 @@ interface Columns {
   notIdentifiers: number[];
 }
 
+function rowsOf(text: string): string[] {
+  return text.split(ROW_BREAK).filter(row => !BLANK_ROW.test(row));
+}
+
+/** Refuses a whole inventory without reading it, which would freeze a phone. */
+export function whyNotRead(text: string): Refusal | null {
+  return text.length > MOST_CHARACTERS || rowsOf(text).length > MOST_ROWS
+    ? refusal('batchTooLarge', { limit: LIMITS.batchUnits })
+    : null;
+}
+
 /** Reads typed identifiers, or a list copied from a spreadsheet, an email or a chat. */
 export function readPastedList(text: string, kind: UnitKind): BatchLine[] {
   let columns: Columns | null = null;
-  return text
-    .split(ROW_BREAK)
-    .filter(row => !BLANK_ROW.test(row))
-    .flatMap((row): BatchLine[] => {
-      if (unitsInCode(row, kind).length === 0) {
-        columns = readHeading(row, kind) ?? columns;
-        return [unread(row)];
-      }
-      return columns ? readTableRow(row, columns, kind) : readRow(row, kind);
-    });
+  return rowsOf(text).flatMap((row): BatchLine[] => {
+    if (unitsInCode(row, kind).length === 0) {
+      columns = readHeading(row, kind) ?? columns;
+      return [unread(row)];
+    }
+    return columns ? readTableRow(row, columns, kind) : readRow(row, kind);
+  });
 }
 
 function unread(text: string): UnreadLine {

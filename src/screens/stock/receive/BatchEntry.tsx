@@ -1,3 +1,4 @@
+import { whyNotRead } from '@installbay/domain/stock/pastedList';
 import type { UnitKind } from '@installbay/domain/stock/types';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,7 +38,8 @@ export function BatchEntry({ kind, onAdd }: Props): ReactElement {
           value={text}
           onChange={typed => {
             setText(typed);
-            draft.change({ text: typed });
+            // Android cannot read back a stored value of megabytes.
+            draft.change({ text: whyNotRead(typed) ? '' : typed });
           }}
         />
       </Column>

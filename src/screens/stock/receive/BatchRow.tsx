@@ -8,7 +8,7 @@ import type { Unit, UnitKind } from '@installbay/domain/stock/types';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, Pill, RecordRow } from '@/components';
+import { IconButton, Pill, RecordRow, Text } from '@/components';
 import { useLinks } from '@/hooks/useLinks';
 import { useWording } from '@/i18n/wording';
 import type { Tone } from '@/theme';
@@ -82,7 +82,15 @@ export function BatchRow({
     : describeText(line.text);
   return (
     <RecordRow
-      title={title}
+      title={
+        // Twenty digits fit beside a pill only in smaller type.
+        <Text
+          variant={kind === 'sim' ? 'control' : 'heading'}
+          numberOfLines={2}
+        >
+          {title}
+        </Text>
+      }
       subtitle={detail}
       trailing={pill && <Pill {...pill} />}
       control={

@@ -65,7 +65,7 @@ export function BatchStep({
         isFrozen={save.isSaving}
         header={
           <>
-            {!hasCamera && lines.length === 0 && <Viewfinder camera={camera} />}
+            {!hasCamera && <Viewfinder camera={camera} />}
             <BatchEntry kind={kind} onAdd={input.addText} />
             {input.notice && <Notice {...input.notice} />}
           </>

@@ -7,7 +7,10 @@ import {
   type Findings,
 } from '@installbay/domain/stock/batch';
 import { readCode } from '@installbay/domain/stock/codes';
-import { readPastedList } from '@installbay/domain/stock/pastedList';
+import {
+  readPastedList,
+  whyNotRead,
+} from '@installbay/domain/stock/pastedList';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { NoticeProps } from '@/components';
@@ -79,6 +82,11 @@ export function useBatchInput(batch: BatchDraft): BatchInput {
   }
 
   function addText(text: string): boolean {
+    const reason = whyNotRead(text);
+    if (reason) {
+      refuse({ tone: 'danger', title: explain(reason) });
+      return false;
+    }
     const incoming = readPastedList(text, kind);
     const addedCount = add(incoming);
     if (addedCount === null) {
