@@ -23,12 +23,12 @@ export function planRenewal(story: Story, vehicle: Vehicle, day: number): void {
 
 function planChase(story: Story, vehicle: Vehicle, expiry: number): void {
   const { dice } = story;
-  if (expiry > OLDEST_REFUSAL && dice.chance(8)) {
+  if (expiry > OLDEST_REFUSAL && dice.chance(25)) {
     planCall(story, vehicle, expiry - 5, 'refused');
-  } else if (dice.chance(40)) {
+  } else if (dice.chance(50)) {
     planCall(story, vehicle, expiry - 12, 'unreachable', expiry - 5);
     planCall(story, vehicle, expiry + 2, 'promised', expiry + 12);
-    planPayment(story, vehicle, expiry + dice.between(10, 45));
+    planPayment(story, vehicle, expiry + dice.between(15, 80));
   } else {
     planCall(
       story,

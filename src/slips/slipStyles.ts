@@ -40,6 +40,17 @@ export const slipStyles = html`<style>
   header h2 {
     margin: 0;
   }
+  header .end {
+    margin-left: auto;
+  }
+  .columns {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 0 10mm;
+  }
+  .columns div {
+    flex: 1 1 70mm;
+  }
   table {
     width: 100%;
     border-collapse: collapse;

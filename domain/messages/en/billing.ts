@@ -8,7 +8,7 @@ export const billingRefusals = {
   invoicePaid:
     '{{invoice}} is already paid. Its balance is {{balance, money}}.',
   invoiceHasPayments:
-    '{{paid, money}} has been paid on {{invoice}}. Reverse its payments before voiding it.',
+    '{{invoice}} has {{paid, money}} paid on it. Reverse that first.',
   onlyAdminEditsPaid:
     '{{invoice}} has a payment on it, so only an admin can edit it',
   invoiceKeepsCustomer:

@@ -16,7 +16,7 @@ export const billing = {
   total: 'Total',
   invoices: {
     title: 'Invoices',
-    menuHint: 'What customers owe, and what is late',
+    menuHint: 'What is owed, and what is late',
     searchHint: 'Customer or invoice number',
     receivables_one: '{{total, money}} owed on {{count, number}} invoice',
     receivables_other: '{{total, money}} owed on {{count, number}} invoices',
@@ -101,7 +101,7 @@ export const billing = {
     doesNotRenew: 'Does not renew this vehicle',
     underFee: 'Less than the fee is kept as a part payment.',
     settles: 'Pays {{invoice}} in full',
-    leavesOwed: 'Leaves {{balance, money}} owed on {{invoice}}',
+    leavesOwed: '{{invoice}} will have {{balance, money}} left to pay',
     referenceHint: 'Transaction code or cheque number',
     alsoPays: 'Also pays invoice',
     notInvoiced: 'None',

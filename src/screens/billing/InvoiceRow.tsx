@@ -16,14 +16,15 @@ export function InvoiceRow({ invoice }: { invoice: Invoice }): ReactElement {
     <RecordRow
       icon={RECORD_ICONS.invoice}
       title={invoice.number}
-      subtitle={
-        invoice.status === 'partial'
-          ? t('billing.invoices.stillOwed', { balance: invoice.balance })
-          : nameDay(dayOf(invoice.createdAt))
-      }
+      subtitle={nameDay(dayOf(invoice.createdAt))}
       trailing={
         <>
           <Text variant="heading">{format.money(invoice.total)}</Text>
+          {invoice.status === 'partial' && (
+            <Text variant="caption" align="right">
+              {t('billing.invoices.stillOwed', { balance: invoice.balance })}
+            </Text>
+          )}
           <InvoicePills invoice={invoice} />
         </>
       }

@@ -40,7 +40,9 @@ test('a smaller amount says what will still be owed', async () => {
 
   await fill('Amount', '1 000,5');
 
-  expect(screen.getByText('Leaves Ksh 149.50 owed on INV-0001')).toBeVisible();
+  expect(
+    screen.getByText('INV-0001 will have Ksh 149.50 left to pay'),
+  ).toBeVisible();
 });
 
 test('more than the balance is refused without asking the server', async () => {

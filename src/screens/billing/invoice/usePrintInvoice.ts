@@ -21,17 +21,23 @@ export function usePrintInvoice(invoice: InvoiceDetail): () => void {
       reference: invoice.number,
       body: html`
         ${invoice.status === 'void' && stamp(status)}
-        ${facts(t('billing.slip.billedTo'), [
-          [t('billing.slip.customer'), invoice.customerName],
-          [t('billing.slip.phone'), invoice.customerPhone],
-          [t('billing.slip.email'), invoice.customerEmail],
-          [t('billing.slip.address'), invoice.customerAddress],
-        ])}
-        ${facts(t('billing.invoice.title'), [
-          [t('billing.date'), format.day(dayOf(invoice.createdAt))],
-          [t('billing.dueDate'), format.day(invoice.dueDate)],
-          [t('billing.slip.status'), status],
-        ])}
+        <div class="columns">
+          <div>
+            ${facts(t('billing.slip.billedTo'), [
+              [t('billing.slip.customer'), invoice.customerName],
+              [t('billing.slip.phone'), invoice.customerPhone],
+              [t('billing.slip.email'), invoice.customerEmail],
+              [t('billing.slip.address'), invoice.customerAddress],
+            ])}
+          </div>
+          <div>
+            ${facts(t('billing.invoice.title'), [
+              [t('billing.date'), format.day(dayOf(invoice.createdAt))],
+              [t('billing.dueDate'), format.day(invoice.dueDate)],
+              [t('billing.slip.status'), status],
+            ])}
+          </div>
+        </div>
         ${linesTable(invoice, t, format)} ${totalsTable(invoice, t, format)}
         ${figure(t('billing.balance'), format.money(invoice.balance))}
       `,
