@@ -28,13 +28,13 @@ export const home = {
     title: 'Get started',
     progress: '{{done}} of {{total}} done',
     stock: 'Receive your stock',
-    stockHint: 'Scan your trackers and SIMs in, or paste a list',
+    stockHint: 'Scan it in, or paste a list',
     customer: 'Add your first customer',
-    customerHint: 'Then their vehicles, with fees and renewal dates',
+    customerHint: 'Then their vehicles and fees',
     staff: 'Add your team',
     staffHint: 'Each person gets a role and a sign-in',
     job: 'Book the first install',
-    jobHint: 'Completing it starts the vehicle’s first year',
+    jobHint: 'It starts the vehicle’s first year',
   },
 
   search: {

@@ -27,6 +27,7 @@ export const renewals = {
   expires: 'Expires',
   expired: 'Expired',
   fee: 'Yearly fee',
+  noFee: 'No fee',
   notSet: 'Not set',
   recordPayment: 'Record payment',
   openVehicle: 'Tracker, SIM and history',
@@ -81,7 +82,7 @@ export const renewals = {
   nextCall: 'Next call: {{day}}',
 
   changeExpiry: 'Change expiry',
-  changeExpiryHint: 'For instalments, or to correct a mistake',
+  changeExpiryHint: 'For instalments and mistakes',
   changeExpiryMessage:
     'This records no payment. The change and its reason show in the vehicle’s history.',
   presentExpiry: 'Present expiry',

@@ -2,24 +2,15 @@ import { searchableBy } from '@installbay/domain/home/search';
 import SearchIcon from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Body,
-  Card,
-  Header,
-  Hero,
-  IconButton,
-  Monogram,
-  Pending,
-  Screen,
-  Skeleton,
-} from '@/components';
-import { useRead, type Read } from '@/hooks/useRead';
+import { Body, Header, Hero, IconButton, Monogram, Screen } from '@/components';
+import { useRead } from '@/hooks/useRead';
 import { useSession } from '@/hooks/useSession';
 import { useStack } from '@/navigation/useStack';
 import { ScanToOpenButton } from '@/screens/stock/ScanToOpenButton';
 import { homeService } from '@/services/home.service';
 import { HomeSections } from './HomeSections';
 import { LeadCard } from './LeadCard';
+import { PendingHome } from './PendingHome';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -59,20 +50,5 @@ export function HomeScreen(): ReactElement {
         )}
       </Body>
     </Screen>
-  );
-}
-
-function PendingHome({ read }: { read: Read<unknown> }): ReactElement {
-  if (!read.failure) {
-    return <Hero card={<Skeleton shape={[1, 2, 3]} />} />;
-  }
-  return (
-    <Hero
-      card={
-        <Card isRaised>
-          <Pending read={read} />
-        </Card>
-      }
-    />
   );
 }

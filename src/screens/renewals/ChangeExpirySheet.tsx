@@ -30,7 +30,8 @@ export function ChangeExpirySheet({
   const format = useFormat();
   const toast = useToast();
   const form = useForm({
-    draftName: `expiry/${id}`,
+    // A draft begun from another date must not replace the one that is suggested now.
+    draftName: `expiry/${id}/${suggestion.expiryAfter}`,
     initialValues: suggestion,
     schema: expiryChangeSchema,
     toInput: values => ({ ...values, expiryBefore: renewalExpiry }),

@@ -12,10 +12,7 @@ import { TimelineEntry, type IconSource } from '@/components';
 import { useDates } from '@/hooks/useDates';
 import type { Tone } from '@/theme';
 
-export const FOLLOW_UP_LOOKS: Record<
-  FollowUpOutcome,
-  { icon: IconSource; tone: Tone }
-> = {
+const LOOKS: Record<FollowUpOutcome, { icon: IconSource; tone: Tone }> = {
   promised: { icon: Handshake, tone: 'success' },
   refused: { icon: Ban, tone: 'neutral' },
   unreachable: { icon: PhoneMissed, tone: 'accent' },
@@ -29,16 +26,14 @@ export function FollowUpEntry({
 }): ReactElement {
   const { t } = useTranslation();
   const { nameDay, nameMoment } = useDates();
+  const nextCall =
+    nextDate && t('renewals.nextCall', { day: nameDay(nextDate) });
   return (
     <TimelineEntry
-      {...FOLLOW_UP_LOOKS[outcome]}
+      {...LOOKS[outcome]}
       title={t(`followUpOutcome.${outcome}`)}
-      details={[
-        nameMoment(createdAt),
-        staffName,
-        nextDate && t('renewals.nextCall', { day: nameDay(nextDate) }),
-      ]}
-      note={note}
+      details={[nameMoment(createdAt), staffName]}
+      note={[note, nextCall].filter(Boolean).join('\n')}
     />
   );
 }

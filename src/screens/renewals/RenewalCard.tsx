@@ -1,4 +1,4 @@
-import { isCallDue } from '@installbay/domain/renewals/rules';
+import { hasFee, isCallDue } from '@installbay/domain/renewals/rules';
 import type { Renewal } from '@installbay/domain/renewals/types';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
@@ -14,6 +14,7 @@ import { dotted } from '@/utils/dotted';
 import { RenewalPill } from './RenewalPill';
 
 export function RenewalCard({ renewal }: { renewal: Renewal }): ReactElement {
+  const { t } = useTranslation();
   const format = useFormat();
   const needsCall = isCallDue(renewal, useDates().today);
   const ink = needsCall ? 'accentText' : 'muted';
@@ -34,7 +35,11 @@ export function RenewalCard({ renewal }: { renewal: Renewal }): ReactElement {
           <Text variant="strong" numberOfLines={2} style={styles.words}>
             {renewal.customerName}
           </Text>
-          <Text variant="heading">{format.money(renewal.renewalFee)}</Text>
+          <Text variant="heading">
+            {hasFee(renewal)
+              ? format.money(renewal.renewalFee)
+              : t('renewals.noFee')}
+          </Text>
         </Row>
       </Column>
       <View style={[styles.foot, needsCall && styles.tinted]}>

@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 import { fill, launchAs, startCompany, tap } from '../../support/app';
 import { addDueVehicle, payRenewal } from '../../support/billing';
 import { addStaffWith } from '../../support/home';
-import { addCustomer } from '../../support/records';
+import { addCustomer, addVehicle } from '../../support/records';
 
 async function openRenewal(company, vehicle, person = company.admin) {
   const phone = await launchAs(company, person);
@@ -113,6 +113,22 @@ test('a vehicle with no fee offers to set one, in place of a payment', async () 
 
   expect(screen.getByRole('button', { name: 'Set the fee' })).toBeVisible();
   expect(screen.queryByText('Record payment')).toBeNull();
+});
+
+test('the renewal of a pending vehicle leads to booking its install', async () => {
+  const company = await startCompany();
+  await addVehicle(company, { plate: 'KDG 482M' });
+  await launchAs(company, company.admin);
+  await tap('Search');
+  await fill('Name, plate, number or IMEI', 'kdg');
+  await tap('KDG 482M');
+  await tap('Renewal');
+  await screen.findByText('No tracker has been fitted yet');
+
+  await tap('Book install');
+
+  expect(await screen.findByText('Book job')).toBeVisible();
+  expect(screen.getByText('KDG 482M')).toBeVisible();
 });
 
 test('someone who may not record payments is not offered to', async () => {

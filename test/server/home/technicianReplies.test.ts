@@ -52,12 +52,20 @@ function everyAddress(ids, queries) {
     );
 }
 
+/** A file always counts, since its bytes cannot be searched. A field that is null never does. */
+function showsMoney(body) {
+  const withoutNulls = JSON.stringify(
+    body,
+    (_key, value) => value ?? undefined,
+  );
+  return Buffer.isBuffer(body) || SIGNS_OF_MONEY.test(withoutNulls);
+}
+
 async function thoseShowingMoney(person, addresses) {
   const showing = [];
   for (const address of addresses) {
     const { body } = await person.get(address);
-    // A file is a report, which nobody can vouch for by searching its bytes.
-    if (Buffer.isBuffer(body) || SIGNS_OF_MONEY.test(JSON.stringify(body))) {
+    if (showsMoney(body)) {
       showing.push(address);
     }
   }

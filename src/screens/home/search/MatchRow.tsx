@@ -1,14 +1,14 @@
 import type { Match, SearchKind } from '@installbay/domain/home/search';
 import type { ReactElement } from 'react';
-import { UnitRow, UnitStatusPill, type ListLayout } from '@/components';
-import { useLinks } from '@/hooks/useLinks';
-import { InvoiceRow } from '@/screens/billing/InvoiceRow';
+import type { ListLayout } from '@/components';
+import { InvoiceCard } from '@/screens/billing/InvoiceCard';
 import { CustomerRow } from '@/screens/customers/CustomerRow';
 import { JobCard } from '@/screens/jobs/JobCard';
+import { StockRow } from '@/screens/stock/StockRow';
 import { VehicleRow } from '@/screens/vehicles/VehicleRow';
 
 export function layoutOf(kind: SearchKind): ListLayout {
-  return kind === 'job' ? 'cards' : 'rows';
+  return kind === 'job' || kind === 'invoice' ? 'cards' : 'rows';
 }
 
 /** A record looks here as it does in its own list. */
@@ -17,7 +17,6 @@ export function MatchRow({
 }: {
   match: Match;
 }): ReactElement {
-  const links = useLinks();
   switch (kind) {
     case 'customer':
       return <CustomerRow customer={record} />;
@@ -26,15 +25,9 @@ export function MatchRow({
     case 'job':
       return <JobCard job={record} />;
     case 'invoice':
-      return <InvoiceRow invoice={record} />;
+      return <InvoiceCard invoice={record} />;
     case 'device':
     case 'sim':
-      return (
-        <UnitRow
-          unit={record}
-          trailing={<UnitStatusPill status={record.status} />}
-          onPress={links.unit(record)}
-        />
-      );
+      return <StockRow unit={record} />;
   }
 }
