@@ -3,6 +3,13 @@ import type { TestCompany, TestPerson } from './company';
 
 export const ONE_TIME_PASSWORD = /[a-z2-9]{4}-[a-z2-9]{4}-[a-z2-9]{4}/;
 
+export const QUOTE = {
+  company: 'Andes GPS',
+  contact: 'ana@andes.test',
+  fleetSize: 1200,
+  country: 'Perú',
+};
+
 /** The body that adds a technician. */
 export function newcomerFor({ roleIds }: TestCompany, person = {}) {
   return {
