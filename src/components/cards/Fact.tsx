@@ -33,5 +33,5 @@ export function Fact({ label, value, color, isLarge }: Props): ReactElement {
 const styles = StyleSheet.create({
   fact: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.between },
   label: { maxWidth: '60%' },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
 });

@@ -1,6 +1,6 @@
 export const staff = {
   title: 'Staff',
-  menuHint: 'People, passwords and commission rates',
+  menuHint: 'People, passwords and rates',
   searchHint: 'Name, email or role',
   status: { active: 'Active', inactive: 'Inactive' },
   empty: { active: 'No staff yet', inactive: 'Nobody is inactive' },
