@@ -8,6 +8,18 @@ const NO_SETTINGS = {
   ADMIN_PASSWORD: '',
 };
 
+/** The options of `company:create`. */
+export const NEW_COMPANY = {
+  '--code': 'andes',
+  '--name': 'Andes GPS',
+  '--api-base': 'https://andes.installbay.example/',
+  '--currency': 'pen',
+  '--locale': 'en-US',
+  '--time-zone': 'America/Lima',
+  '--admin-name': 'Ana Ruiz',
+  '--admin-email': 'ana@andes.test',
+};
+
 /** Runs a script of package.json as a host would, with only the settings given. */
 export function runScript(name: string, options: string[] = [], settings = {}) {
   const env = { ...process.env, ...NO_SETTINGS, ...settings };

@@ -3,20 +3,14 @@ import { dropDatabase, ensureDatabase } from '../../../dev/databases';
 import { openBooks } from '../../../server/company/openBooks';
 import { buildCompanyServer } from '../../../server/companyServer';
 import { connect } from '../../../server/database/connect';
-import { addressOfOpen, failureWith, runScript } from '../../support/commands';
+import {
+  addressOfOpen,
+  failureWith,
+  NEW_COMPANY,
+  runScript,
+} from '../../support/commands';
 import { startCompany } from '../../support/server';
 import { ONE_TIME_PASSWORD } from '../../support/staff';
-
-const OPTIONS = {
-  '--code': 'andes',
-  '--name': 'Andes GPS',
-  '--api-base': 'https://andes.installbay.example/',
-  '--currency': 'pen',
-  '--locale': 'en-US',
-  '--time-zone': 'America/Lima',
-  '--admin-name': 'Ana Ruiz',
-  '--admin-email': 'ana@andes.test',
-};
 
 const databaseName = `installbay_test_${randomUUID().slice(0, 8)}`;
 let emptyDb;
@@ -33,7 +27,7 @@ afterEach(async () => {
 async function createBeside({ registryDb }, { options, settings } = {}) {
   return runScript(
     'company:create',
-    Object.entries({ ...OPTIONS, ...options }).flat(),
+    Object.entries({ ...NEW_COMPANY, ...options }).flat(),
     {
       DATABASE_URL: await addressOfOpen(emptyDb),
       REGISTRY_DATABASE_URL: await addressOfOpen(registryDb),
