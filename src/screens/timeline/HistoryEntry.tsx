@@ -22,7 +22,10 @@ export function HistoryEntry({ item, subject }: Props): ReactElement {
   const { today, dayOf, nameDay, nameMoment } = useDates();
   // A plate is never split between two lines.
   const plate = item.plate && item.plate.replace(/ /g, NO_BREAK_SPACE);
-  const { details = [item.staffName], ...description } = describeItem({ ...item, plate }, t);
+  const { details = [item.staffName], ...description } = describeItem(
+    { ...item, plate },
+    t,
+  );
   const day = dayOf(item.at);
   const when = day < today ? nameDay(day) : nameMoment(item.at);
   return (

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Plate, RECORD_ICONS, RecordRow, Text } from '@/components';
 import { useLinks } from '@/hooks/useLinks';
 import { useFormat } from '@/i18n/wording';
-import { VehiclePill } from './VehiclePill';
+import { RenewalPill } from '@/screens/renewals/RenewalPill';
 
 interface Props {
   vehicle: Vehicle;
@@ -22,7 +22,7 @@ export function VehicleRow({ vehicle, namesCustomer }: Props): ReactElement {
       subtitle={namesCustomer ? vehicle.customerName : makeAndModel(vehicle)}
       trailing={
         <>
-          <VehiclePill vehicle={vehicle} />
+          <RenewalPill renewal={vehicle} />
           {status === 'active' && renewalExpiry && (
             <Text variant="secondary">{format.day(renewalExpiry)}</Text>
           )}

@@ -11,9 +11,9 @@ import {
   Plate,
   RECORD_ICONS,
   Row,
+  VehicleStatusPill,
 } from '@/components';
 import { useFormat } from '@/i18n/wording';
-import { VehiclePill } from '../VehiclePill';
 
 interface Props {
   vehicle: Vehicle;
@@ -42,7 +42,7 @@ export function VehicleHero({ vehicle, savedAt }: Props): ReactElement {
         title={
           <Row gap="small" wraps>
             <Plate plate={vehicle.plate} />
-            <VehiclePill vehicle={vehicle} />
+            <VehicleStatusPill status={vehicle.status} />
           </Row>
         }
         lines={[makeAndModel(vehicle)]}

@@ -11,6 +11,7 @@ import {
   UnitStatusPill,
 } from '@/components';
 import { useLinks } from '@/hooks/useLinks';
+import { RenewalPill } from '@/screens/renewals/RenewalPill';
 import { dotted } from '@/utils/dotted';
 
 interface Props {
@@ -36,6 +37,9 @@ export function OwnerAndRenewal({ vehicle }: Props): ReactElement {
           icon={RECORD_ICONS.renewal}
           title={t('vehicles.page.renewal')}
           subtitle={t('vehicles.page.renewalHint')}
+          trailing={
+            vehicle.status === 'active' && <RenewalPill renewal={vehicle} />
+          }
           onPress={openRenewal}
         />
       )}
