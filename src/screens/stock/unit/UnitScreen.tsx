@@ -9,11 +9,11 @@ import type { Movement, UnitDetail } from '@installbay/domain/stock/types';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  DetailList,
   FiguresCard,
   Header,
   Hero,
   Identity,
-  PagedList,
   PendingScreen,
   RECORD_ICONS,
   Screen,
@@ -47,8 +47,6 @@ export function UnitScreen({ route }: ScreenProps<'Unit'>): ReactElement {
     return <PendingScreen title={title} read={read} />;
   }
 
-  const refresh = (): Promise<unknown> =>
-    Promise.all([read.refresh(), movements.refresh()]);
   return (
     <Screen>
       <Header
@@ -56,16 +54,17 @@ export function UnitScreen({ route }: ScreenProps<'Unit'>): ReactElement {
         glows
         actions={canWrite && <UnitHeaderActions unit={unit} onStep={setStep} />}
       />
-      <PagedList
-        list={{ ...movements, refresh }}
+      <DetailList
+        record={read}
+        list={movements}
         layout="timeline"
-        header={
+        renderHeader={savedAt => (
           <>
-            <UnitHero unit={unit} savedAt={read.savedAt} />
+            <UnitHero unit={unit} savedAt={savedAt} />
             <UnitPlaces unit={unit} />
             <SectionTitle title={t('stock.unit.movements')} />
           </>
-        }
+        )}
         renderItem={movement => <MovementEntry movement={movement} />}
         empty={{
           icon: RECORD_ICONS[unit.kind],
