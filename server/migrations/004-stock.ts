@@ -27,6 +27,7 @@ export const stock = `
   create index on units (kind, position, id);
   create index on units (kind, status, position, id);
   create index on units (product_id, status);
+  create index on units (product_id, position, id);
   create index on units (alias_key);
   create index on units using gin (identifier gin_trgm_ops);
   create index on units using gin (alias_key gin_trgm_ops);
