@@ -1,12 +1,9 @@
 import type { TypedUseMutation } from '@reduxjs/toolkit/query/react';
-import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useRef } from 'react';
 import type { Client, Write } from '@/services/api';
 import { toFailure, type Failure, type Refused } from '@/services/failure';
-import { useDraft } from './useDraft';
-import { useFailureText } from './useFailureText';
 import { useIdempotencyKey } from './useIdempotencyKey';
-import { useToast } from './useToast';
+import { useLeftBehind } from './useLeftBehind';
 
 export interface WriteEndpoint<Result, Input> {
   name: string;
@@ -26,8 +23,14 @@ export interface Save<Input> extends SaveProgress {
 interface SaveOptions<Result> {
   /** The draft that keeps the idempotency key. Without one, it lasts as long as the component. */
   draftName?: string;
+  /** Not called once the component has gone, when it would close whatever was opened since. */
   onSaved(result: Result): void;
   onRefused?(refused: Refused): void;
+}
+
+/** A 401 or a 403 says nothing about an earlier try, so its key is still needed. */
+function isLastWord(failure: Failure): boolean {
+  return failure.kind === 'refused' && ![401, 403].includes(failure.status);
 }
 
 /** Sends a write so that a double tap, or a retry after a lost reply, does the work once. */
@@ -35,59 +38,31 @@ export function useSave<Result, Input>(
   endpoint: WriteEndpoint<Result, Input>,
   { draftName, onSaved, onRefused }: SaveOptions<Result>,
 ): Save<Input> {
-  const { t } = useTranslation();
-  const toast = useToast();
-  const describe = useFailureText();
-  const draft = useDraft(draftName);
   const key = useIdempotencyKey(endpoint.name, draftName);
+  const leftBehind = useLeftBehind(draftName);
   const { useMutation } = endpoint;
   const [send, { isLoading, error, reset }] = useMutation();
   const isUnderWay = useRef(false);
-  const isOpen = useRef(true);
-  useEffect(() => {
-    isOpen.current = true;
-    return () => {
-      isOpen.current = false;
-    };
-  }, []);
-
-  function succeed(result: Result): void {
-    key.release();
-    if (isOpen.current) {
-      onSaved(result);
-    } else {
-      // The person left during a slow save, and `onSaved` would close whatever they have opened since.
-      draft.drop();
-      toast(t('common.savedMeanwhile'));
-    }
-  }
-
-  function refuse(refused: Refused): void {
-    // A 401 or a 403 says nothing about an earlier try, so its key is still needed.
-    if (![401, 403].includes(refused.status)) {
-      key.release();
-    }
-    if (isOpen.current) {
-      onRefused?.(refused);
-    } else {
-      toast(describe(refused), 'danger');
-    }
-  }
 
   async function run(input: Input): Promise<void> {
     if (isUnderWay.current) {
       return;
     }
     isUnderWay.current = true;
+    const report = leftBehind.prepareReport();
     const reply = await send({ input, idempotencyKey: key.take() });
     isUnderWay.current = false;
-    if (!reply.error) {
-      succeed(reply.data);
-      return;
+
+    const failure = reply.error ? toFailure(reply.error) : null;
+    if (!failure || isLastWord(failure)) {
+      key.release();
     }
-    const failure = toFailure(reply.error);
-    if (failure.kind === 'refused') {
-      refuse(failure);
+    if (leftBehind.hasLeft()) {
+      report(failure);
+    } else if (!reply.error) {
+      onSaved(reply.data);
+    } else if (failure?.kind === 'refused') {
+      onRefused?.(failure);
     }
   }
 

@@ -36,6 +36,7 @@ export const common = {
   discard: 'Discard',
   keepEditing: 'Keep editing',
   savedMeanwhile: 'Your last change was saved',
+  perhapsNotSaved: 'Your last change may not have been saved. Check it.',
   noAppForThis: 'No app on this phone can open this',
   printFailed: 'Printing failed. You can print it again at any time.',
   crash: {
