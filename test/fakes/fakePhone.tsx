@@ -1,6 +1,6 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
+import { AppState, BackHandler, Modal } from 'react-native';
 import type {
   CameraAccess,
   DatePickerProps,
@@ -21,10 +21,14 @@ export function fakePhone() {
 
   const phone = {
     stored: new Map<string, string>(),
+    /** In characters. A write that would pass it fails. */
+    storageSize: Infinity,
     token: null as string | null,
     cameraAccess: 'granted' as CameraAccess,
     camera: null as ScannerViewProps | null,
     settingsOpened: 0,
+    isDatePickerOpen: false,
+    hasLeftApp: false,
     hasFingerprint: false,
     /** Answers the fingerprint prompt that is open. */
     answerPrompt: null as ((result: UnlockResult) => void) | null,
@@ -51,7 +55,39 @@ export function fakePhone() {
     },
     setAppState: (state: string) =>
       act(async () => appStateListeners.forEach(listener => listener(state))),
+    /** Sends the app to the background, and opens it again this much later. */
+    async putAway(seconds: number, meanwhile?: () => Promise<void>) {
+      const leftAt = Date.now() - seconds * 1000;
+      const clock = jest.spyOn(Date, 'now').mockReturnValue(leftAt);
+      const leaving = phone.setAppState('background');
+      clock.mockRestore();
+      await leaving;
+      await meanwhile?.();
+      await phone.setAppState('active');
+    },
+    /** Android's Back. An open sheet is its own window, and takes the key first. */
+    pressBack: () =>
+      act(async () => {
+        const sheet = screen.UNSAFE_queryAllByType(Modal).at(-1);
+        if (sheet) {
+          sheet.props.onRequestClose();
+        } else if (![...backListeners].reverse().some(listener => listener())) {
+          BackHandler.exitApp();
+        }
+      }),
+    storageUsed: () => [...phone.stored.values()].join('').length,
   };
+
+  const backListeners = new Set<() => boolean>();
+  jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockImplementation((_event, listener) => {
+      backListeners.add(listener);
+      return { remove: () => backListeners.delete(listener) };
+    });
+  jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => {
+    phone.hasLeftApp = true;
+  });
 
   const appStateListeners = new Set<(state: string) => void>();
   jest
@@ -77,6 +113,12 @@ export function fakePhone() {
 
   function DatePicker(props: DatePickerProps) {
     datePicker = props;
+    useEffect(() => {
+      phone.isDatePickerOpen = true;
+      return () => {
+        phone.isDatePickerOpen = false;
+      };
+    }, []);
     return null;
   }
 
@@ -102,6 +144,10 @@ export function fakePhone() {
     storage: {
       readAll: async () => Object.fromEntries(phone.stored),
       async write(key, value) {
+        const growth = value.length - (phone.stored.get(key)?.length ?? 0);
+        if (phone.storageUsed() + growth > phone.storageSize) {
+          throw new Error('database or disk is full');
+        }
         phone.stored.set(key, value);
       },
       remove: async keys => keys.forEach(key => phone.stored.delete(key)),
