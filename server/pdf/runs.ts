@@ -11,9 +11,8 @@ export type Direction = 'ltr' | 'rtl';
 
 const bidi = createBidi();
 
-const MARKS_AND_JOINERS = String.raw`[\p{M}\u200c\u200d]*`;
-const ARABIC_WORD = String.raw`(?:(?=\p{L})\p{scx=Arabic}${MARKS_AND_JOINERS})+`;
-const DEVANAGARI_WORD = String.raw`(?:[\p{sc=Devanagari}।॥]${MARKS_AND_JOINERS})+`;
+const ARABIC_WORD = String.raw`(?:(?=\p{L})\p{scx=Arabic}\p{M}*)+`;
+const DEVANAGARI_WORD = String.raw`(?:[\p{sc=Devanagari}।॥][\p{M}\u200c\u200d]*)+`;
 const LATIN_WORD = String.raw`(?:[\p{sc=Latin}\p{sc=Cyrillic}\p{sc=Greek}]\p{M}*)+`;
 const PLAIN = String.raw`[^\d\p{sc=Devanagari}।॥]`;
 
@@ -30,7 +29,9 @@ const TWO_WAY_PIECES = new RegExp(
 );
 
 // pdfkit throws on a mark over these two Arabic signs, and one name must not fail a report.
-const UNPLACEABLE_MARKS = /(?<=[\u0674\u06e6])[\p{M}\p{Cf}]+/gu;
+const UNPLACEABLE_MARKS = /(?<=[\u0674\u06e6])\p{M}+/gu;
+// Direction marks and the Persian half-space have done their work once a line is cut and ordered.
+const INVISIBLE = /^\p{Cf}$/u;
 
 /** Text reads in the direction of its first letter. */
 export function directionOf(text: string): Direction {
@@ -54,7 +55,8 @@ function inVisualOrder(line: string, direction: Direction): string[] {
   );
   return bidi
     .getReorderedIndices(line, embedding)
-    .flatMap(index => mirrored.get(index) ?? pieceAt.get(index) ?? []);
+    .flatMap(index => mirrored.get(index) ?? pieceAt.get(index) ?? [])
+    .filter(piece => !INVISIBLE.test(piece));
 }
 
 function faceOf(piece: string): Face {

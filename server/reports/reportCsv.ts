@@ -2,14 +2,12 @@ import { decimalMarkOf } from '@installbay/domain/amounts';
 import type { DayRange } from '@installbay/domain/reports/ranges';
 import { Semaphore } from 'async-mutex';
 import { stringify, type Options } from 'csv-stringify/sync';
-import { PassThrough, type Readable, type Writable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
+import { PassThrough, type Readable } from 'node:stream';
 import type { Context } from '../context';
 import { readCell } from './columns';
 import type { Report, ReportRow } from './definition';
+import { pipeUntilStalled } from './pipeUntilStalled';
 import { inSnapshot, readInBatches } from './rows';
-
-const STALLED_MILLISECONDS = 60_000;
 
 // A spreadsheet would run the first as a formula, and read the second as a number, dropping
 // its leading zeros and last digits.
@@ -37,16 +35,6 @@ export function reportCsv<Row extends ReportRow>(
     )
     .catch(error => csv.destroy(error));
   return csv;
-}
-
-/** A phone that loses its signal never hangs up, so a reader who stops reading is cut off. */
-async function pipeUntilStalled(
-  lines: AsyncIterable<string>,
-  csv: Writable,
-): Promise<void> {
-  const stall = setTimeout(() => csv.destroy(), STALLED_MILLISECONDS);
-  csv.on('drain', () => stall.refresh());
-  await pipeline(lines, csv).finally(() => clearTimeout(stall));
 }
 
 async function* writeLines<Row extends ReportRow>(

@@ -11,7 +11,7 @@ type Entries<Result> = SelectQueryBuilder<
   Result
 >;
 
-const BATCH_ROWS = 250;
+const BATCH_ROWS = 100;
 
 /** Whether a moment falls on one of the range's days, on the company's clock. */
 export function isDuring(

@@ -29,7 +29,7 @@ interface Movement extends ReportRow<'stock'> {
   stockOut: 1 | null;
 }
 
-/** Every movement of a device or a SIM. In less Out is the change in what is on the shelf. */
+/** Movements of devices and SIMs. Correcting an identifier moves nothing, so it is left out. */
 export const stock: Report<Movement> = {
   name: 'stock',
   measure: 'count',
@@ -55,7 +55,7 @@ export const stock: Report<Movement> = {
     left join vehicles on vehicles.id = movements.vehicle_id
     left join jobs on jobs.id = movements.job_id
     left join staff on staff.id = movements.staff_id
-    where ${isDuring('movements.createdAt', range, context)}`,
+    where previous_identifier is null and ${isDuring('movements.createdAt', range, context)}`,
   columns: [
     dayColumn('date', dayOfRow),
     wordColumn('type', 54, row => `unitKind.${row.kind}`),

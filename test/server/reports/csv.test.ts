@@ -7,7 +7,7 @@ import { receivables } from '../../../server/reports/definitions/receivables';
 import { reportCsv } from '../../../server/reports/reportCsv';
 import { addInvoice } from '../../support/billing';
 import { NOW } from '../../support/company';
-import { addCustomer, addSim, fitTracker } from '../../support/records';
+import { addSim, fitTracker } from '../../support/records';
 import { addManyInvoices, readCsv } from '../../support/reports';
 import { startCompany } from '../../support/server';
 

@@ -138,6 +138,11 @@ test.each([
     'Al شركة النور Co',
     ['Al', ' ', 'النور', ' ', 'شركة', ' ', 'Co'],
   ],
+  [
+    'a Persian half-space parts a word and prints nothing',
+    'چهل\u200cستون',
+    ['ستون', 'چهل'],
+  ],
   ['digits in Arabic run from the left', 'فرع ١٢', ['١', '٢', ' ', 'فرع']],
   [
     'brackets in Arabic are mirrored',

@@ -1,4 +1,9 @@
-import { bookInstall, bookRemoval, fitTracker } from '../../support/records';
+import {
+  addDevice,
+  bookInstall,
+  bookRemoval,
+  fitTracker,
+} from '../../support/records';
 import { barsOf, countsOf, readCsv } from '../../support/reports';
 import { startCompany } from '../../support/server';
 
@@ -86,6 +91,20 @@ describe('stock', () => {
       changed: 1,
       moveUndone: 2,
     });
+  });
+
+  test('correcting an IMEI moves no stock', async () => {
+    const company = await startCompany();
+    const device = await addDevice(company);
+    await company.admin.put(`/devices/${device.id}`, {
+      ...device,
+      imei: '356938035643809',
+      note: 'Mistyped',
+    });
+
+    expect(await readCsv(company, 'stock')).toMatchObject([
+      { Movement: 'Received', 'IMEI or ICCID': '35 693803 564380 9' },
+    ]);
   });
 
   test('a part that is removed as faulty does not come back onto the shelf', async () => {
