@@ -53,7 +53,8 @@ export function createWording(regional: Regional): Wording {
     i18next.services.formatter?.add(style, value => format[style](value));
   }
 
-  function t(key: MessageKey, values: MessageValues = {}): string {
+  // `Wording` checks the key. A union of every key is too deep for i18next's own types.
+  function t(key: string, values: MessageValues = {}): string {
     return i18next.t(key, key, values);
   }
 
