@@ -7,9 +7,9 @@ import type {
 import type { TFunction } from 'i18next';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Ban from 'lucide-react-native/icons/ban';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { RECORD_ICONS, type IconSource } from '@/components';
-import { FOLLOW_UP_LOOKS } from '@/screens/renewals/FollowUpEntry';
 import type { Tone } from '@/theme';
 
 interface Look {
@@ -36,7 +36,8 @@ export function describeItem(item: TimelineItem, t: TFunction): Description {
       return describePayment(event, item, t);
     case 'followUp':
       return {
-        ...FOLLOW_UP_LOOKS[event.outcome],
+        icon: MessageSquare,
+        tone: 'accent',
         title: t(`customers.timeline.followUp.${event.outcome}`, { plate }),
       };
     case 'expiryChange':
