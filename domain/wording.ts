@@ -53,9 +53,13 @@ export function createWording(regional: Regional): Wording {
     i18next.services.formatter?.add(style, value => format[style](value));
   }
 
-  // `Wording` checks the key. A union of every key is too deep for i18next's own types.
-  function t(key: string, values: MessageValues = {}): string {
-    return i18next.t(key, key, values);
+  function t(key: MessageKey, values: MessageValues = {}): string {
+    // Left to infer these types, i18next works through every key and exceeds the compiler's depth.
+    return i18next.t<never, MessageValues, never, never, string>(
+      key,
+      key,
+      values,
+    );
   }
 
   return {
