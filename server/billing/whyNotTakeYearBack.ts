@@ -1,10 +1,13 @@
-import { dayOf, type Day } from '@installbay/domain/days';
+import { dayOf, type Day, type Instant } from '@installbay/domain/days';
 import { refusal, type Refusal } from '@installbay/domain/refusals';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import { getVehicle } from '../vehicles/queries';
 
-/** A year goes back only while the expiry is still the one that it bought. Otherwise this names what moved it. */
+/**
+ * A payment's year goes back only while the expiry is still the one that it bought.
+ * Otherwise the refusal names what moved it.
+ */
 export async function whyNotTakeYearBack(
   context: Context,
   vehicleId: string,
@@ -33,7 +36,7 @@ interface ExpiryMove {
   /** Null for a change made by hand. */
   receipt: string | null;
   name: string;
-  createdAt: string;
+  createdAt: Instant;
 }
 
 function findMoveTo(

@@ -8,7 +8,7 @@ import { useDates } from '@/hooks/useDates';
 import { useLinks } from '@/hooks/useLinks';
 import { useFormat } from '@/i18n/wording';
 import { dotted } from '@/utils/dotted';
-import { InvoicePills } from './InvoiceStatusPill';
+import { InvoicePills } from './InvoicePills';
 
 export function InvoiceCard({ invoice }: { invoice: Invoice }): ReactElement {
   const { t } = useTranslation();

@@ -41,11 +41,12 @@ export function InvoiceListScreen({
       <Header
         title={t('billing.invoices.title')}
         subtitle={
-          owed &&
-          t('billing.invoices.receivables', {
-            total: owed.total,
-            count: owed.invoiceCount,
-          })
+          owed?.invoiceCount
+            ? t('billing.invoices.receivables', {
+                total: owed.total,
+                count: owed.invoiceCount,
+              })
+            : undefined
         }
       >
         <SearchBox search={search} hint={t('billing.invoices.searchHint')} />

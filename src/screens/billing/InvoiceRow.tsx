@@ -5,7 +5,7 @@ import { RECORD_ICONS, RecordRow, Text } from '@/components';
 import { useDates } from '@/hooks/useDates';
 import { useLinks } from '@/hooks/useLinks';
 import { useFormat } from '@/i18n/wording';
-import { InvoicePills } from './InvoiceStatusPill';
+import { InvoicePills } from './InvoicePills';
 
 /** For a list that is about one customer. `InvoiceCard` names theirs. */
 export function InvoiceRow({ invoice }: { invoice: Invoice }): ReactElement {

@@ -1,5 +1,6 @@
 import { isPastDue } from '@installbay/domain/billing/invoiceRules';
 import type { InvoiceDetail } from '@installbay/domain/billing/types';
+import type { Instant } from '@installbay/domain/days';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -15,14 +16,15 @@ import {
 import { useDates } from '@/hooks/useDates';
 import { useLinks } from '@/hooks/useLinks';
 import { useFormat } from '@/i18n/wording';
-import { InvoicePills } from '../InvoiceStatusPill';
+import { InvoicePills } from '../InvoicePills';
+
+interface Props {
+  invoice: InvoiceDetail;
+  savedAt: Instant | null;
+}
 
 /** Which invoice this is, what is owed on it, and by whom. */
-export function InvoiceHead({
-  invoice,
-}: {
-  invoice: InvoiceDetail;
-}): ReactElement {
+export function InvoiceHead({ invoice, savedAt }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const links = useLinks();
@@ -42,7 +44,7 @@ export function InvoiceHead({
 
   return (
     <>
-      <Hero card={figures}>
+      <Hero card={figures} savedAt={savedAt}>
         <Identity
           mark={RECORD_ICONS.invoice}
           title={invoice.number}

@@ -3,12 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
+  DetailList,
   Footer,
   Header,
-  PagedList,
   PendingScreen,
   RECORD_ICONS,
-  SavedDataBanner,
   Screen,
   SectionTitle,
 } from '@/components';
@@ -44,21 +43,18 @@ export function InvoiceScreen({
         glows
         actions={<InvoiceMenu invoice={invoice} />}
       />
-      <SavedDataBanner savedAt={read.savedAt} />
-      <PagedList
-        list={{
-          ...payments,
-          refresh: () => Promise.all([read.refresh(), payments.refresh()]),
-        }}
+      <DetailList
+        record={read}
+        list={payments}
         layout="rows"
-        header={
+        renderHeader={savedAt => (
           <>
-            <InvoiceHead invoice={invoice} />
+            <InvoiceHead invoice={invoice} savedAt={savedAt} />
             <InvoiceCopies invoice={invoice} />
             <InvoiceLines invoice={invoice} />
             <SectionTitle title={t('billing.payments.title')} />
           </>
-        }
+        )}
         renderItem={payment => <PaymentRow payment={payment} />}
         empty={{
           icon: RECORD_ICONS.payment,

@@ -13,7 +13,6 @@ import {
   PendingScreen,
   Pill,
   RECORD_ICONS,
-  SavedDataBanner,
   Screen,
 } from '@/components';
 import { useDates } from '@/hooks/useDates';
@@ -47,9 +46,8 @@ export function PaymentScreen({ route }: ScreenProps<'Payment'>): ReactElement {
         glows
         actions={<PaymentMenu payment={payment} />}
       />
-      <SavedDataBanner savedAt={read.savedAt} />
       <Body onRefresh={read.refresh}>
-        <Hero card={<FiguresCard figures={figures} />}>
+        <Hero card={<FiguresCard figures={figures} />} savedAt={read.savedAt}>
           <Identity
             mark={RECORD_ICONS.payment}
             title={payment.number}

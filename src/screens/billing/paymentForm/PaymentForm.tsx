@@ -51,22 +51,6 @@ export function PaymentForm({ payable, savedAt }: Props): ReactElement {
         {!form.errors.amount && (
           <PaymentOutcome payable={payable} values={form.values} />
         )}
-        <Labelled label={t('billing.method')}>
-          <Segments
-            options={PAYMENT_METHODS.map(value => ({
-              value,
-              label: t(`paymentMethod.${value}`),
-            }))}
-            {...form.field('method')}
-          />
-        </Labelled>
-        <DayField label={t('billing.date')} {...form.field('paidAt')} />
-        <TextField
-          label={t('billing.reference')}
-          placeholder={t('billing.paymentForm.referenceHint')}
-          keyboard="code"
-          {...form.field('reference')}
-        />
         {isRenewal(payable) && (
           <ChoiceField
             label={t('billing.paymentForm.alsoPays')}
@@ -84,6 +68,22 @@ export function PaymentForm({ payable, savedAt }: Props): ReactElement {
             )}
           />
         )}
+        <Labelled label={t('billing.method')}>
+          <Segments
+            options={PAYMENT_METHODS.map(value => ({
+              value,
+              label: t(`paymentMethod.${value}`),
+            }))}
+            {...form.field('method')}
+          />
+        </Labelled>
+        <DayField label={t('billing.date')} {...form.field('paidAt')} />
+        <TextField
+          label={t('billing.reference')}
+          placeholder={t('billing.paymentForm.referenceHint')}
+          keyboard="code"
+          {...form.field('reference')}
+        />
         <SwitchRow
           label={t('billing.paymentForm.printsReceipt')}
           {...form.field('printsReceipt')}

@@ -14,15 +14,6 @@ const TONES: Record<InvoiceStatus, Tone> = {
   void: 'neutral',
 };
 
-export function InvoiceStatusPill({
-  status,
-}: {
-  status: InvoiceStatus;
-}): ReactElement {
-  const { t } = useTranslation();
-  return <Pill label={t(`invoiceStatus.${status}`)} tone={TONES[status]} />;
-}
-
 /** The status, and how late the invoice is once it is past due. */
 export function InvoicePills({ invoice }: { invoice: Invoice }): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +24,10 @@ export function InvoicePills({ invoice }: { invoice: Invoice }): ReactElement {
       {isPastDue(invoice, today) && (
         <Pill tone="danger" label={t('billing.daysLate', { count })} />
       )}
-      <InvoiceStatusPill status={invoice.status} />
+      <Pill
+        label={t(`invoiceStatus.${invoice.status}`)}
+        tone={TONES[invoice.status]}
+      />
     </Row>
   );
 }
