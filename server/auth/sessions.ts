@@ -6,7 +6,7 @@ import type { Database } from '../database/connect';
 import { notSignedIn } from '../http/errors';
 import { selectPeople, toPerson } from '../staff/people';
 
-const SESSION_DAYS = 30;
+export const SESSION_DAYS = 30;
 
 function tokenHashIn(authorization = ''): string {
   return hash('sha256', authorization.replace(/^Bearer +/i, ''));

@@ -2,7 +2,9 @@ import { Command } from 'commander';
 import { openBooks } from '../company/openBooks';
 import { buildCompanyServer } from '../companyServer';
 import { openCompanyDatabase } from '../database/open';
-import { listen } from './listen';
+import { clearExpiredInCompany } from '../housekeeping/clearExpired';
+import { everyHour } from '../housekeeping/everyHour';
+import { hostedOptions, listen } from './listen';
 import { requiredSetting, runCommand } from './runCommand';
 
 async function serve(): Promise<void> {
@@ -11,7 +13,9 @@ async function serve(): Promise<void> {
   if (!books) {
     throw new Error('this database holds no company: run company:create first');
   }
-  await listen(buildCompanyServer(books, { logger: true }), db, 4001);
+  const server = buildCompanyServer(books, hostedOptions());
+  everyHour(server, now => clearExpiredInCompany(db, now));
+  await listen(server, db, 4001);
 }
 
 runCommand(

@@ -7,6 +7,7 @@ import type { JobTables } from '../jobs/tables';
 import type { RenewalTables } from '../renewals/tables';
 import type { StaffTables } from '../staff/tables';
 import type { StockTables } from '../stock/tables';
+import type { ThrottleTables } from '../throttle/tables';
 import type { VehicleTables } from '../vehicles/tables';
 
 export interface Tables
@@ -20,4 +21,5 @@ export interface Tables
     RenewalTables,
     StaffTables,
     StockTables,
+    ThrottleTables,
     VehicleTables {}

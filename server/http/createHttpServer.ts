@@ -7,9 +7,11 @@ import Fastify, {
   type FastifyRequest,
   type FastifyServerOptions,
 } from 'fastify';
-import { sql, type Kysely } from 'kysely';
+import type { Kysely } from 'kysely';
 import { errorReply, toRefusedError } from './errorReply';
-import { notFound } from './errors';
+import { notFound, ThrottledError } from './errors';
+import { isAnswering } from './health';
+import { logFault, OneLineLog } from './logging';
 import type { Allowed } from './route';
 
 declare module 'fastify' {
@@ -18,9 +20,11 @@ declare module 'fastify' {
   }
 }
 
+const SENDING_MILLISECONDS = 120_000;
+
 export const OPEN_TO_ANYONE = { config: { allow: 'anyone' } } as const;
 
-/** What the company server and the registry share: limits, the error shape and `/health`. */
+/** What the company server and the registry share: limits, the error shape, the log and `/health`. */
 export function createHttpServer<Schema>(
   db: Kysely<Schema>,
   wording: Wording,
@@ -32,14 +36,22 @@ export function createHttpServer<Schema>(
     reply: FastifyReply,
   ): void {
     const refused = toRefusedError(error);
+    reply.status(refused.status);
     if (refused.status === 500) {
-      request.log.error(error);
+      logFault(error, request, reply);
     }
-    reply.status(refused.status).send(errorReply(refused, wording));
+    if (refused instanceof ThrottledError) {
+      reply.header('retry-after', refused.secondsLeft);
+    }
+    reply.send(errorReply(refused, wording));
   }
 
   const server = Fastify({
     bodyLimit: LIMITS.requestBytes,
+    requestTimeout: SENDING_MILLISECONDS,
+    // A HEAD of a report would make the whole file and throw it away.
+    exposeHeadRoutes: false,
+    logController: new OneLineLog(),
     frameworkErrors: sendError,
     ...options,
   });
@@ -56,13 +68,13 @@ export function createHttpServer<Schema>(
     // Android would otherwise keep replies on disk.
     reply.header('cache-control', 'no-store');
   });
-  server.get('/health', OPEN_TO_ANYONE, async (_request, reply) => {
-    try {
-      await sql`select 1`.execute(db);
-      return { status: 'ok' };
-    } catch {
-      return reply.status(503).send({ status: 'database unreachable' });
-    }
-  });
+  server.get(
+    '/health',
+    { ...OPEN_TO_ANYONE, exposeHeadRoute: true },
+    async (_request, reply) =>
+      (await isAnswering(db))
+        ? { status: 'ok' }
+        : reply.status(503).send({ status: 'database unreachable' }),
+  );
   return server;
 }

@@ -1,4 +1,8 @@
-import { refusal, type Refusal } from '@installbay/domain/refusals';
+import {
+  refusal,
+  type Refusal,
+  type RefusalCode,
+} from '@installbay/domain/refusals';
 import { checkInput, type FieldRefusals } from '@installbay/domain/validation';
 import type { GenericSchema } from 'valibot';
 
@@ -10,6 +14,15 @@ export class RefusedError extends Error {
     readonly fields?: FieldRefusals,
   ) {
     super(reason.code);
+  }
+}
+
+export class ThrottledError extends RefusedError {
+  constructor(
+    code: RefusalCode,
+    readonly secondsLeft: number,
+  ) {
+    super(429, refusal(code, { count: Math.ceil(secondsLeft / 60) }));
   }
 }
 

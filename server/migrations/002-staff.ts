@@ -37,4 +37,11 @@ export const staff = `
     created_at timestamptz(3) not null,
     primary key (staff_id, key)
   );
+  create index on idempotency_keys (created_at);
+
+  create table attempts (
+    key_hash text primary key,
+    count integer not null,
+    expires_at timestamptz(3) not null
+  );
 `;

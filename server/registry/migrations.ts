@@ -22,4 +22,11 @@ export const registryMigrations = {
     );
     create index on quote_requests (created_at);
   `,
+  '003-attempts': `
+    create table attempts (
+      key_hash text primary key,
+      count integer not null,
+      expires_at timestamptz(3) not null
+    );
+  `,
 };

@@ -2,6 +2,7 @@ import { decimalMarkOf } from '@installbay/domain/amounts';
 import type { DayRange } from '@installbay/domain/reports/ranges';
 import { Semaphore } from 'async-mutex';
 import { stringify, type Options } from 'csv-stringify/sync';
+import { sql } from 'kysely';
 import { PassThrough, type Readable } from 'node:stream';
 import type { Context } from '../context';
 import { readCell } from './columns';
@@ -60,6 +61,10 @@ async function* writeLines<Row extends ReportRow>(
 
   const headings = report.columns.map(({ heading }) =>
     t(`reportColumn.${heading}`),
+  );
+  // The transaction idles while a slow reader catches up, and `pipeUntilStalled` bounds that.
+  await sql`set local idle_in_transaction_session_timeout = '2min'`.execute(
+    context.db,
   );
   // Without the byte order mark, Excel garbles accents.
   yield stringify([headings], { ...dialect, bom: true });

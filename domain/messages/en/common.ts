@@ -28,6 +28,15 @@ export const commonRefusals = {
     'This place in the list is not valid. Start from the first page.',
   unreadableRequest: 'The request could not be read. Send JSON.',
   requestTooLarge: 'A request can be 1 MB at most',
+  tooManyPasswords_one: 'Too many wrong passwords. Try again in a minute.',
+  tooManyPasswords_other:
+    'Too many wrong passwords. Try again in {{count, number}} minutes.',
+  tooManyLookUps:
+    'Too many company codes were tried from this network. Try again in a minute.',
+  tooManyQuotes_one:
+    'Too many quote requests came from this network. Try again in a minute.',
+  tooManyQuotes_other:
+    'Too many quote requests came from this network. Try again in {{count, number}} minutes.',
   notSignedIn: 'Sign in again to continue',
   notAllowed: 'Not allowed',
   notFound: 'This record does not exist, or is no longer available to you',
