@@ -1,6 +1,7 @@
 import type { Context } from '../context';
 import { lockRows } from '../database/locks';
 import { getCustomerDetail } from './getCustomerDetail';
+import { setDeletedAt } from './setDeletedAt';
 
 /** A customer with any history is only marked, so that their records and their debt remain. */
 export async function deleteCustomer(
@@ -12,11 +13,7 @@ export async function deleteCustomer(
   const customer = await getCustomerDetail(context, id);
 
   if (customer.hasHistory) {
-    await db
-      .updateTable('customers')
-      .set({ deletedAt: customer.deletedAt ?? now })
-      .where('id', '=', id)
-      .execute();
+    await setDeletedAt(context, id, customer.deletedAt ?? now);
   } else {
     await db.deleteFrom('customers').where('id', '=', id).execute();
   }

@@ -14,6 +14,7 @@ import {
   type SelectQueryBuilder,
   type SqlBool,
 } from 'kysely';
+import { selectTotal } from '../company/selectTotal';
 import type { Context } from '../context';
 import { readPage } from '../database/paging';
 import { containing } from '../database/search';
@@ -96,18 +97,27 @@ export async function listCustomers(
   filter: CustomerFilter,
 ): Promise<CustomerPage> {
   const customers = filterCustomers(context, filter);
+  const isNarrowed = Boolean(filter.q || filter.phone || filter.deleted);
   const [page, { count }] = await Promise.all([
     readPage(
       customers,
       { by: 'nameKey', type: 'text', id: 'id', direction: 'asc' },
       filter,
     ),
-    customers
-      .clearSelect()
-      .select(({ fn }) => fn.countAll<number>().as('count'))
-      .executeTakeFirstOrThrow(),
+    isNarrowed
+      ? countRows(customers)
+      : selectTotal(context.db, 'customers').executeTakeFirstOrThrow(),
   ]);
   return { ...page, count };
+}
+
+function countRows(
+  customers: CustomerQuery<CustomerSummary>,
+): Promise<{ count: number }> {
+  return customers
+    .clearSelect()
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
 }
 
 function filterCustomers(

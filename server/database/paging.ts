@@ -49,7 +49,8 @@ export async function readPage<
   // One row more than the page shows whether another page follows.
   const rows = await ordered
     .select(key.as('pageKey'))
-    .limit(limit + 1)
+    // Written out, or PostgreSQL would plan the statement again for each request.
+    .limit(sql.lit(limit + 1))
     .$castTo<Row & { pageKey?: string }>()
     .execute();
   const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
@@ -58,7 +59,7 @@ export async function readPage<
   return { items, nextCursor };
 }
 
-function writeCursor(id: string, key?: string): string {
+export function writeCursor(id: string, key?: string): string {
   return Buffer.from(`${id} ${key}`).toString('base64url');
 }
 

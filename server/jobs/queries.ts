@@ -3,18 +3,18 @@ import type { Job, JobPage } from '@installbay/domain/jobs/types';
 import { can } from '@installbay/domain/permissions';
 import {
   expressionBuilder,
+  sql,
   type Expression,
   type SelectQueryBuilder,
   type SqlBool,
 } from 'kysely';
 import { searchedNumber } from '../company/numbers';
 import type { Context } from '../context';
-import { customerMatches } from '../customers/queries';
 import { endOfDay, startOfDay } from '../database/dayBounds';
 import { readPage } from '../database/paging';
 import type { Tables } from '../database/tables';
 import { staffName } from '../staff/staffName';
-import { plateMatches } from '../vehicles/queries';
+import { plateOrOwnerMatches } from '../vehicles/queries';
 
 type JobQuery = SelectQueryBuilder<
   Tables,
@@ -22,9 +22,17 @@ type JobQuery = SelectQueryBuilder<
   Job
 >;
 
-/** The jobs that this person may see: their own, or everyone's if they assign jobs. */
-export function selectJobs({ db, staff, role }: Context): JobQuery {
-  const jobs = db
+const where = expressionBuilder<Tables, 'jobs'>();
+
+/** A person sees their own jobs, or everyone's if they assign jobs. */
+function isVisibleTo({ staff, role }: Context): Expression<SqlBool> {
+  return can(role, 'jobs.assign')
+    ? where.lit(true)
+    : where('jobs.technicianId', '=', staff.id);
+}
+
+export function selectJobs(context: Context): JobQuery {
+  return context.db
     .selectFrom('jobs')
     .innerJoin('customers', 'customers.id', 'jobs.customerId')
     .innerJoin('vehicles', 'vehicles.id', 'jobs.vehicleId')
@@ -60,17 +68,8 @@ export function selectJobs({ db, staff, role }: Context): JobQuery {
       'jobs.cancelledAt',
       staffName('jobs.cancelledBy').as('cancelledByName'),
       'jobs.cancelReason',
-    ]);
-  return can(role, 'jobs.assign')
-    ? jobs
-    : jobs.where('jobs.technicianId', '=', staff.id);
-}
-
-export function jobMatches(search: string): Expression<SqlBool> {
-  const where = expressionBuilder<Tables, 'jobs'>();
-  const number = searchedNumber('JOB', search);
-  const byOwner = where.or([plateMatches(search), customerMatches(search)]);
-  return number ? byOwner.or('jobs.number', '=', number) : byOwner;
+    ])
+    .where(isVisibleTo(context));
 }
 
 export function getJob(context: Context, id: string): Promise<Job> {
@@ -84,34 +83,63 @@ export async function listJobs(
   filter: JobFilter,
 ): Promise<JobPage> {
   const { status } = filter;
-  const jobs = filterJobs(context, filter);
+  const isWanted = await conditionFor(context, filter);
+  const jobs = selectJobs(context).where(isWanted);
   // Work to come starts with the most urgent, and history with the latest.
   const direction = status === 'scheduled' ? 'asc' : 'desc';
-  const [page, { scheduledCount }] = await Promise.all([
+  const [page, scheduledCount] = await Promise.all([
     readPage(
       status ? jobs.where('jobs.status', '=', status) : jobs,
       { by: 'jobs.datedAt', type: 'instant', id: 'jobs.id', direction },
       filter,
     ),
-    jobs
-      .clearSelect()
-      .select(({ fn }) => fn.countAll<number>().as('scheduledCount'))
-      .where('jobs.status', '=', 'scheduled')
-      .executeTakeFirstOrThrow(),
+    countScheduled(context, isWanted),
   ]);
   return { ...page, scheduledCount };
 }
 
-function filterJobs(context: Context, filter: JobFilter): JobQuery {
+async function countScheduled(
+  context: Context,
+  isWanted: Expression<SqlBool>,
+): Promise<number> {
+  const { count } = await context.db
+    .selectFrom('jobs')
+    // Left joins, which PostgreSQL leaves out unless a search needs them.
+    .leftJoin('customers', 'customers.id', 'jobs.customerId')
+    .leftJoin('vehicles', 'vehicles.id', 'jobs.vehicleId')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('jobs.status', '=', sql.lit('scheduled'))
+    .where(isVisibleTo(context))
+    .where(isWanted)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+async function conditionFor(
+  context: Context,
+  { technicianId, day, q }: JobFilter,
+): Promise<Expression<SqlBool>> {
   const { timeZone } = context.company;
-  let query = selectJobs(context);
-  if (filter.technicianId) {
-    query = query.where('jobs.technicianId', '=', filter.technicianId);
+  const conditions: Expression<SqlBool>[] = [];
+  if (technicianId) {
+    conditions.push(where('jobs.technicianId', '=', technicianId));
   }
-  if (filter.day) {
-    query = query
-      .where('jobs.datedAt', '>=', startOfDay(filter.day, timeZone))
-      .where('jobs.datedAt', '<', endOfDay(filter.day, timeZone));
+  if (day) {
+    conditions.push(
+      where('jobs.datedAt', '>=', startOfDay(day, timeZone)),
+      where('jobs.datedAt', '<', endOfDay(day, timeZone)),
+    );
   }
-  return filter.q ? query.where(jobMatches(filter.q)) : query;
+  if (q) {
+    const columns = {
+      vehicleId: 'jobs.vehicleId',
+      customerId: 'jobs.customerId',
+    };
+    conditions.push(
+      where('jobs.number', '=', searchedNumber('JOB', q) ?? '').or(
+        await plateOrOwnerMatches(context, q, columns),
+      ),
+    );
+  }
+  return where.and(conditions);
 }

@@ -29,8 +29,8 @@ export const stock = `
   create index on units (product_id, status);
   create index on units (product_id, position, id);
   create index on units (alias_key);
-  create index on units using gin (identifier gin_trgm_ops);
-  create index on units using gin (alias_key gin_trgm_ops);
+  create index on units using gin (identifier gin_trgm_ops) with (fastupdate = off);
+  create index on units using gin (alias_key gin_trgm_ops) with (fastupdate = off);
 
   create table movements (
     id uuid primary key default gen_random_uuid(),

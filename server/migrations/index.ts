@@ -5,6 +5,7 @@ import { stock } from './004-stock';
 import { jobs } from './005-jobs';
 import { billing } from './006-billing';
 import { renewals } from './007-renewals';
+import { totals } from './008-totals';
 
 /** A released script never changes: add another. */
 export const companyMigrations = {
@@ -15,4 +16,5 @@ export const companyMigrations = {
   '005-jobs': jobs,
   '006-billing': billing,
   '007-renewals': renewals,
+  '008-totals': totals,
 };

@@ -10,11 +10,11 @@ import type {
 } from '@installbay/domain/renewals/types';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { selectTotal } from '../company/selectTotal';
 import type { Context } from '../context';
-import { customerMatches } from '../customers/queries';
 import { readPage } from '../database/paging';
 import type { Tables } from '../database/tables';
-import { plateMatches } from '../vehicles/queries';
+import { plateOrOwnerMatches } from '../vehicles/queries';
 
 type RenewalQuery = SelectQueryBuilder<
   Tables,
@@ -58,15 +58,20 @@ function selectRenewals({ db }: Context): RenewalQuery {
 }
 
 /** Everything that is due or overdue. */
-function selectQueue(context: Context, search?: string): RenewalQuery {
+async function selectQueue(
+  context: Context,
+  search?: string,
+): Promise<RenewalQuery> {
   const queue = selectRenewals(context)
     .where('vehicles.status', '=', sql.lit('active'))
     .where('vehicles.renewalExpiry', '<=', lastDueDay(context.today))
-    .where('customers.deletedAt', 'is', null);
+    .where('vehicles.ownerDeleted', '=', sql.lit(false));
+  const columns = {
+    vehicleId: 'vehicles.id',
+    customerId: 'vehicles.customerId',
+  };
   return search
-    ? queue.where(({ or }) =>
-        or([plateMatches(search), customerMatches(search)]),
-      )
+    ? queue.where(await plateOrOwnerMatches(context, search, columns))
     : queue;
 }
 
@@ -98,14 +103,31 @@ export function getRenewal(
     .executeTakeFirstOrThrow();
 }
 
-export async function getQueueTotals(
-  context: Context,
-  search?: string,
-): Promise<QueueTotals> {
-  const queue = selectQueue(context, search);
+export async function getQueueTotals({
+  db,
+  today,
+}: Context): Promise<QueueTotals> {
+  const expiring = selectTotal(db, 'expiring');
   const [due, overdue] = await Promise.all([
-    addUp(inState(queue, 'due', context.today)),
-    addUp(inState(queue, 'overdue', context.today)),
+    expiring
+      .where('key', '>=', today)
+      .where('key', '<=', lastDueDay(today))
+      .executeTakeFirstOrThrow(),
+    expiring.where('key', '<', today).executeTakeFirstOrThrow(),
+  ]);
+  return {
+    due: { count: due.count, fees: due.amount },
+    overdue: { count: overdue.count, fees: overdue.amount },
+  };
+}
+
+async function addUpMatches(
+  matches: RenewalQuery,
+  today: Day,
+): Promise<QueueTotals> {
+  const [due, overdue] = await Promise.all([
+    addUp(inState(matches, 'due', today)),
+    addUp(inState(matches, 'overdue', today)),
   ]);
   return { due, overdue };
 }
@@ -114,7 +136,7 @@ export async function listRenewals(
   context: Context,
   filter: RenewalFilter,
 ): Promise<RenewalPage> {
-  const queue = selectQueue(context, filter.q);
+  const queue = await selectQueue(context, filter.q);
   const [page, totals] = await Promise.all([
     readPage(
       filter.state ? inState(queue, filter.state, context.today) : queue,
@@ -126,7 +148,7 @@ export async function listRenewals(
       },
       filter,
     ),
-    getQueueTotals(context, filter.q),
+    filter.q ? addUpMatches(queue, context.today) : getQueueTotals(context),
   ]);
   return { ...page, totals };
 }

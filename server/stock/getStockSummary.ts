@@ -1,14 +1,15 @@
-import type {
-  StockSummary,
-  Unit,
-  UnitKind,
-  UnitStatus,
+import {
+  UNIT_KINDS,
+  type StockSummary,
+  type Unit,
+  type UnitKind,
 } from '@installbay/domain/stock/types';
+import { sql } from 'kysely';
 import type { Context } from '../context';
 import { selectHolds } from './holds';
 import { selectMovements } from './movements';
-import { listLowProducts } from './products';
-import { countUnits, findUnits } from './queries';
+import { listLowProducts, unitsOfProduct } from './products';
+import { findUnits } from './queries';
 
 const INSTALLS_SHOWN = 3;
 const MOVEMENTS_SHOWN = 5;
@@ -24,14 +25,21 @@ export async function getStockSummary(context: Context): Promise<StockSummary> {
   return { inStock, faulty, low, toHandOut, latest };
 }
 
-async function countByKind(
-  context: Context,
-  status: UnitStatus,
+function countByKind(
+  { db }: Context,
+  status: 'in_stock' | 'faulty',
 ): Promise<Record<UnitKind, number>> {
-  return {
-    device: await countUnits(context, 'device', status),
-    sim: await countUnits(context, 'sim', status),
-  };
+  const units = unitsOfProduct(status);
+  return db
+    .selectFrom('products')
+    .select(
+      UNIT_KINDS.map(kind =>
+        sql<number>`coalesce(sum(${units}) filter (where kind = ${kind}), 0)::integer`.as(
+          kind,
+        ),
+      ),
+    )
+    .executeTakeFirstOrThrow();
 }
 
 async function listToHandOut(
@@ -46,7 +54,7 @@ async function listToHandOut(
       null,
     )
     .orderBy('jobs.datedAt')
-    .limit(INSTALLS_SHOWN)
+    .limit(sql.lit(INSTALLS_SHOWN))
     .execute();
   return withUnits(
     context,
@@ -62,7 +70,7 @@ async function listLatest(context: Context): Promise<StockSummary['latest']> {
   const movements = await selectMovements(context)
     .orderBy('movements.createdAt', 'desc')
     .orderBy('movements.position', 'desc')
-    .limit(MOVEMENTS_SHOWN)
+    .limit(sql.lit(MOVEMENTS_SHOWN))
     .execute();
   return withUnits(
     context,

@@ -2,16 +2,22 @@ import type { Page } from '@installbay/domain/paging';
 import type { ProductFilter } from '@installbay/domain/stock/schemas';
 import type { Product, UnitKind } from '@installbay/domain/stock/types';
 import { nameKey } from '@installbay/domain/text';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../context';
 import { readPage } from '../database/paging';
 import { containing } from '../database/search';
 import type { Tables } from '../database/tables';
 
-const inStock = sql<number>`(
-  select count(*) from units
-  where units.product_id = products.id and units.status = 'in_stock'
-)`;
+export function unitsOfProduct(
+  status: 'in_stock' | 'faulty',
+): RawBuilder<number> {
+  return sql`(
+    select coalesce(sum(totals.count), 0) from totals
+    where totals.name = ${status} and totals.key = products.id::text
+  )`;
+}
+
+const inStock = unitsOfProduct('in_stock');
 
 const isLow = sql<boolean>`${inStock} < products.minimum`;
 

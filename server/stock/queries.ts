@@ -2,18 +2,14 @@ import { LIMITS } from '@installbay/domain/limits';
 import type { Page } from '@installbay/domain/paging';
 import { readCode } from '@installbay/domain/stock/codes';
 import type { LookUp, UnitFilter } from '@installbay/domain/stock/schemas';
-import type {
-  Unit,
-  UnitKind,
-  UnitPage,
-  UnitStatus,
-} from '@installbay/domain/stock/types';
+import type { Unit, UnitKind, UnitPage } from '@installbay/domain/stock/types';
 import { aliasKey } from '@installbay/domain/stock/labels';
-import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import type { Context } from '../context';
 import { readPage } from '../database/paging';
 import { containing } from '../database/search';
 import type { Tables } from '../database/tables';
+import { unitsOfProduct } from './products';
 import { selectUnits, toUnit } from './unitRows';
 
 export function unitMatches(search: string): Expression<SqlBool> {
@@ -63,16 +59,19 @@ function unitsWith(
   });
 }
 
-export async function countUnits(
+async function countInStock(
   { db }: Context,
   kind: UnitKind,
-  status: UnitStatus,
   productId?: string,
 ): Promise<number> {
   const { count } = await db
-    .selectFrom('units')
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .where(unitsWith(kind, { status, productId }))
+    .selectFrom('products')
+    .select(
+      sql<number>`coalesce(sum(${unitsOfProduct('in_stock')}), 0)::integer`.as(
+        'count',
+      ),
+    )
+    .where(({ and }) => and({ kind, id: productId }))
     .executeTakeFirstOrThrow();
   return count;
 }
@@ -95,7 +94,7 @@ export async function listUnits(
       },
       filter,
     ),
-    countUnits(context, kind, 'in_stock', filter.productId),
+    countInStock(context, kind, filter.productId),
   ]);
   const foundAmong =
     q && page.items.length === 0 ? await findKindMatching(context, q) : null;
@@ -131,6 +130,6 @@ export async function lookUpUnits(
   if (kind) {
     query = query.where('units.kind', '=', kind);
   }
-  const rows = await query.limit(LIMITS.pageRows).execute();
+  const rows = await query.limit(sql.lit(LIMITS.pageRows)).execute();
   return { items: rows.map(toUnit), nextCursor: null };
 }

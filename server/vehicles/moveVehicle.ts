@@ -25,7 +25,7 @@ export async function moveVehicle(
 
   await db
     .updateTable('vehicles')
-    .set({ customerId: newCustomerId })
+    .set({ customerId: newCustomerId, ownerDeleted: false })
     .where('id', '=', id)
     .execute();
   await recordChange(context, vehicle, { kind: 'move', newCustomerId });

@@ -12,8 +12,9 @@ import {
 } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../context';
+import { customerMatches } from '../customers/queries';
 import { readPage } from '../database/paging';
-import { containing } from '../database/search';
+import { containing, narrowed } from '../database/search';
 import type { Tables } from '../database/tables';
 import { fittedUnitId } from '../stock/unitRows';
 
@@ -50,6 +51,19 @@ export function selectVehicles({
 export function plateMatches(search: string): Expression<SqlBool> {
   const where = expressionBuilder<Tables, 'vehicles'>();
   return where('vehicles.plateKey', 'like', containing(codeKey(search)));
+}
+
+/** For a list that joins `vehicles` and `customers`, through the given columns. */
+export async function plateOrOwnerMatches(
+  { db }: Context,
+  search: string,
+  columns: { vehicleId: string; customerId: string },
+): Promise<Expression<SqlBool>> {
+  const [byPlate, byOwner] = await Promise.all([
+    narrowed(db, 'vehicles', plateMatches(search), columns.vehicleId),
+    narrowed(db, 'customers', customerMatches(search), columns.customerId),
+  ]);
+  return sql`(${byPlate} or ${byOwner})`;
 }
 
 export function getVehicle(context: Context, id: string): Promise<Vehicle> {

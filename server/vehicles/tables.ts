@@ -14,6 +14,8 @@ export interface VehicleTables {
     status: VehicleStatus;
     renewalExpiry: Day | null;
     renewalFee: Money;
+    /** Repeats the customer's state, so that the renewal totals can be kept from this table alone. */
+    ownerDeleted: Generated<boolean>;
     createdAt: Instant;
   };
   /** What happened to a vehicle outside any job. */

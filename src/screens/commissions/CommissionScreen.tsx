@@ -9,7 +9,6 @@ import {
   PagedList,
   PendingScreen,
   RECORD_ICONS,
-  SavedDataBanner,
   Screen,
   SectionTitle,
 } from '@/components';
@@ -48,13 +47,13 @@ export function CommissionScreen({
         subtitle={dotted(format.month(month), person?.name)}
         glows
       />
-      <SavedDataBanner savedAt={lines.savedAt ?? months.savedAt} />
       <PagedList
         list={lines}
         layout="rows"
         header={
           <>
             <Hero
+              savedAt={lines.savedAt ?? months.savedAt}
               card={
                 <MonthFigures
                   {...months.data.items.find(item => item.month === month)}

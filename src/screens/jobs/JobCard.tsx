@@ -31,7 +31,14 @@ export function JobCard({ job }: { job: Job }): ReactElement {
         <Column gap="hair" grows>
           <Plate plate={job.plate} />
           <Text variant="secondary" numberOfLines={1}>
-            {dotted(t(`jobType.${job.type}`), makeAndModel(job))}
+            {dotted(
+              t(
+                job.alreadyFitted
+                  ? 'jobs.alreadyFitted'
+                  : `jobType.${job.type}`,
+              ),
+              makeAndModel(job),
+            )}
           </Text>
         </Column>
         <JobStatusPill job={job} />

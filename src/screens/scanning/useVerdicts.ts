@@ -1,9 +1,7 @@
 import type { Refusal } from '@installbay/domain/refusals';
-import {
-  hasValidCheckDigit,
-  type CodeLook,
-} from '@installbay/domain/stock/codes';
+import type { CodeLook } from '@installbay/domain/stock/codes';
 import { groupIdentifier, identifierOf } from '@installbay/domain/stock/labels';
+import { looksMistyped } from '@installbay/domain/stock/rules';
 import type { Unit, UnitKind } from '@installbay/domain/stock/types';
 import { useTranslation } from 'react-i18next';
 import { useFailureText } from '@/hooks/useFailureText';
@@ -38,12 +36,13 @@ export function useVerdicts(): Verdicts {
         detail: t('scanning.askToReceive', { identifier: grouped }),
       };
     }
-    const looksMistyped =
-      identifier.length === 15 && !hasValidCheckDigit(identifier);
     return {
       tone: 'accent',
       title: t('scanning.notInStock'),
-      detail: dotted(grouped, looksMistyped ? t('scanning.checkDigit') : null),
+      detail: dotted(
+        grouped,
+        looksMistyped(identifier) ? t('scanning.checkDigit') : null,
+      ),
       choices: [
         { label: t('scanning.receiveIt'), choose: settledBy(onReceive) },
       ],

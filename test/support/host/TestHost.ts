@@ -57,6 +57,8 @@ export class TestHost {
   ) {
     await this.stopServers();
     await Promise.all([wipe(this.db), wipe(this.registry)]);
+    // The wipe itself sets the triggers off.
+    await this.db.deleteFrom('totals').execute();
     await this.setTime(now);
     await this.setFault('none');
     this.requests = [];
