@@ -2,9 +2,11 @@ import { createInstance, type i18n } from 'i18next';
 import type { Regional } from './company';
 import { createFormat, type Format } from './format';
 import { en } from './messages/en';
+import { es } from './messages/es';
+import { fr } from './messages/fr';
 import type { MessageValues, Refusal, WithoutForm } from './refusals';
 
-const MESSAGES = { en };
+const MESSAGES = { en, es, fr };
 
 export type Language = keyof typeof MESSAGES;
 

@@ -13,8 +13,10 @@ import { I18nextProvider } from 'react-i18next';
 import { usePlatform } from '@/platform/environment';
 import { useStoreState } from '@/store/hooks';
 import { en } from './en';
+import { es } from './es';
+import { fr } from './fr';
 
-const SCREEN_WORDS = { en };
+const SCREEN_WORDS = { en, es, fr };
 
 const WordingContext = createContext<Wording | null>(null);
 

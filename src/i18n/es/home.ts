@@ -1,0 +1,62 @@
+import type { Translation } from '@installbay/domain/messages/translation';
+import type * as en from '../en/home';
+
+export const home: Translation<typeof en.home> = {
+  title: 'Inicio',
+  receivables: 'Por cobrar',
+  unpaidInvoices_zero: 'No hay facturas sin pagar',
+  unpaidInvoices_one: '{{count, number}} factura sin pagar',
+  unpaidInvoices_many: '{{count, number}} de facturas sin pagar',
+  unpaidInvoices_other: '{{count, number}} facturas sin pagar',
+  dueCaption: 'Renuevan en 30 días',
+  overdueCaption: 'Falta renovarlos',
+  jobsToday: 'Trabajos de hoy',
+  jobsCaption: 'Faltan: {{scheduled, number}} · Hechos: {{completed, number}}',
+  lowStock: 'Stock bajo',
+  lowStockCaption: 'Modelos por reponer',
+  nothingToShow: 'Tu rol no tiene cifras del día',
+  nothingToShowMessage:
+    'Todo lo que puedes abrir está en las pestañas de abajo. Un administrador puede ampliar tu rol.',
+  actions: {
+    newJob: 'Agendar',
+    customers: 'Clientes',
+    invoices: 'Facturas',
+    receive: 'Recibir',
+    reports: 'Reportes',
+    staff: 'Personal',
+    settings: 'Ajustes',
+  },
+  firstSteps: {
+    title: 'Primeros pasos',
+    progress: '{{done}} de {{total}}',
+    stock: 'Recibe tu stock',
+    stockHint: 'Escanéalo o pega una lista',
+    customer: 'Agrega tu primer cliente',
+    customerHint: 'Luego, sus vehículos y tarifas',
+    staff: 'Agrega a tu personal',
+    staffHint: 'Cada persona tiene un rol y un acceso',
+    job: 'Agenda la primera instalación',
+    jobHint: 'Inicia el primer año del vehículo',
+  },
+  search: {
+    hint: 'Nombre, placa, n.º o IMEI',
+    matching: 'Resultados de “{{query}}”',
+    whatToType: 'Qué puedes buscar',
+    kinds: {
+      customer: 'Clientes',
+      vehicle: 'Vehículos',
+      job: 'Trabajos',
+      invoice: 'Facturas',
+      device: 'Equipos',
+      sim: 'SIM',
+    },
+    by: {
+      customer: 'Por nombre o teléfono',
+      vehicle: 'Por cualquier parte de la placa',
+      job: 'Por n.º de trabajo, placa o cliente',
+      invoice: 'Por n.º de factura o cliente',
+      device: 'Por cualquier parte del IMEI o la serie',
+      sim: 'Por cualquier parte del ICCID o el teléfono',
+    },
+  },
+};

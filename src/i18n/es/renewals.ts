@@ -1,0 +1,98 @@
+import type { Translation } from '@installbay/domain/messages/translation';
+import type * as en from '../en/renewals';
+
+export const renewals: Translation<typeof en.renewals> = {
+  title: 'Renovaciones',
+  renewal: 'Renovación',
+  menuHint: 'Por vencer y vencidas, con seguimientos',
+  searchHint: 'Cliente o placa',
+  state: {
+    due: 'Por vencer',
+    overdue: 'Vencidos',
+  },
+  total: {
+    due: '{{fees, money}} por vencer en 30 días',
+    overdue: '{{fees, money}} con atraso',
+  },
+  empty: {
+    due: 'No hay nada por vencer',
+    overdue: 'No hay nada vencido',
+  },
+  emptyMessage: {
+    due: 'Un vehículo aparece aquí desde 30 días antes de su vencimiento.',
+    overdue: 'Un vehículo aparece aquí cuando pasa su vencimiento.',
+  },
+  addVehicle: 'Agregar vehículo',
+  daysLate_one: '{{count, number}} día de atraso',
+  daysLate_many: '{{count, number}} de días de atraso',
+  daysLate_other: '{{count, number}} días de atraso',
+  expiresToday: 'Vence hoy',
+  daysLeft_one: 'Queda {{count, number}} día',
+  daysLeft_many: 'Quedan {{count, number}} de días',
+  daysLeft_other: 'Quedan {{count, number}} días',
+  upToDate: 'Al día',
+  expires: 'Vence',
+  expired: 'Venció',
+  fee: 'Tarifa anual',
+  noFee: 'Sin tarifa',
+  notSet: 'Sin definir',
+  recordPayment: 'Registrar pago',
+  openVehicle: 'Rastreador, SIM e historial',
+  obstacle: {
+    pending: {
+      title: 'Aún no tiene rastreador instalado',
+      detail: 'El primer año empieza al completar una instalación.',
+    },
+    removed: {
+      title: 'El rastreador fue retirado',
+      detail: 'No hay nada que renovar hasta que se instale otro.',
+    },
+    customerDeleted: {
+      title: 'Este cliente fue eliminado',
+      detail: 'Al restaurarlo, sus vehículos vuelven a Renovaciones.',
+    },
+    noFee: {
+      title: 'Este vehículo no tiene tarifa',
+      detail: 'Necesita una para recibir un pago de renovación.',
+    },
+  },
+  bookInstall: 'Agendar instalación',
+  openCustomer: 'Abrir cliente',
+  setFee: 'Definir tarifa',
+  partPayments: 'Abonos',
+  paidSoFar: 'Pagado: {{paid, money}}',
+  leftToPay: 'Falta: {{left, money}}',
+  feeCovered: 'Los abonos ya cubren la tarifa',
+  feeCoveredDetail:
+    'Suman {{paid, money}}. Cambia el vencimiento para dar el año.',
+  paidInParts: 'Pagado en cuotas',
+  giveYear: 'Renovar hasta el {{expiry, day}}',
+  followUps: 'Seguimientos',
+  addFollowUp: 'Dar seguimiento',
+  saveFollowUp: 'Guardar seguimiento',
+  followUpSaved: 'Seguimiento guardado',
+  noFollowUp: 'Aún sin seguimiento',
+  noFollowUpMessage:
+    'Anota cada llamada para que quien llame después sepa qué se habló.',
+  outcome: 'Resultado',
+  note: 'Nota',
+  nextDate: 'Próxima fecha',
+  nextDateHint:
+    'Opcional. Desde ese día, esta renovación se destaca en la lista.',
+  inDays_one: 'En {{count}} día',
+  inDays_many: 'En {{count}} de días',
+  inDays_other: 'En {{count}} días',
+  callToday: 'Volver a llamar hoy',
+  callOn: 'Volver a llamar el {{day}}',
+  callMissed: 'Había que llamar el {{day}}',
+  nextCall: 'Próxima llamada: {{day}}',
+  changeExpiry: 'Cambiar vencimiento',
+  changeExpiryHint: 'Para pagos en cuotas y errores',
+  changeExpiryMessage:
+    'Esto no registra ningún pago. El cambio y su motivo quedan en el historial del vehículo.',
+  presentExpiry: 'Vencimiento actual',
+  newExpiry: 'Nuevo vencimiento',
+  becomesActive: 'Esto activa el vehículo',
+  becomesActiveDetail: 'Hazlo solo si ya tiene rastreador.',
+  expiryChanged: '{{plate}} ahora vence el {{expiry, day}}',
+};

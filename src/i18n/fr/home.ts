@@ -1,0 +1,62 @@
+import type { Translation } from '@installbay/domain/messages/translation';
+import type * as en from '../en/home';
+
+export const home: Translation<typeof en.home> = {
+  title: 'Accueil',
+  receivables: 'Créances',
+  unpaidInvoices_zero: 'Aucune facture impayée',
+  unpaidInvoices_one: '{{count, number}} facture impayée',
+  unpaidInvoices_many: '{{count, number}} de factures impayées',
+  unpaidInvoices_other: '{{count, number}} factures impayées',
+  dueCaption: 'Échéances à 30 jours',
+  overdueCaption: 'Échéances à relancer',
+  jobsToday: 'Missions du jour',
+  jobsCaption: 'À faire : {{scheduled, number}} · Fait : {{completed, number}}',
+  lowStock: 'Stock bas',
+  lowStockCaption: 'Modèles à commander',
+  nothingToShow: 'Votre rôle n’a pas de chiffres du jour',
+  nothingToShowMessage:
+    'Tout ce que vous pouvez ouvrir est dans les onglets ci-dessous. Un administrateur peut élargir votre rôle.',
+  actions: {
+    newJob: 'Planifier',
+    customers: 'Clients',
+    invoices: 'Factures',
+    receive: 'Réception',
+    reports: 'Rapports',
+    staff: 'Équipe',
+    settings: 'Réglages',
+  },
+  firstSteps: {
+    title: 'Premiers pas',
+    progress: '{{done}} sur {{total}}',
+    stock: 'Réceptionnez votre stock',
+    stockHint: 'Scannez-le ou collez une liste',
+    customer: 'Ajoutez votre premier client',
+    customerHint: 'Puis ses véhicules et leurs tarifs',
+    staff: 'Ajoutez votre équipe',
+    staffHint: 'Chacun reçoit un rôle et un accès',
+    job: 'Planifiez la première pose',
+    jobHint: 'Elle lance la première année du véhicule',
+  },
+  search: {
+    hint: 'Nom, plaque, n° ou IMEI',
+    matching: 'Résultats pour « {{query}} »',
+    whatToType: 'Ce que vous pouvez trouver',
+    kinds: {
+      customer: 'Clients',
+      vehicle: 'Véhicules',
+      job: 'Missions',
+      invoice: 'Factures',
+      device: 'Boîtiers',
+      sim: 'SIM',
+    },
+    by: {
+      customer: 'Par nom ou téléphone',
+      vehicle: 'Par une partie de la plaque',
+      job: 'Par n° de mission, plaque ou client',
+      invoice: 'Par n° de facture ou client',
+      device: 'Par une partie de l’IMEI ou du n° de série',
+      sim: 'Par une partie de l’ICCID ou du n° de téléphone',
+    },
+  },
+};

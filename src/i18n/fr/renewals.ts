@@ -1,0 +1,98 @@
+import type { Translation } from '@installbay/domain/messages/translation';
+import type * as en from '../en/renewals';
+
+export const renewals: Translation<typeof en.renewals> = {
+  title: 'Échéances',
+  renewal: 'Renouvellement',
+  menuHint: 'À échoir et en retard, avec les relances',
+  searchHint: 'Client ou plaque',
+  state: {
+    due: 'À échoir',
+    overdue: 'En retard',
+  },
+  total: {
+    due: '{{fees, money}} à échoir sous 30 jours',
+    overdue: '{{fees, money}} en retard',
+  },
+  empty: {
+    due: 'Aucune échéance proche',
+    overdue: 'Aucun retard',
+  },
+  emptyMessage: {
+    due: 'Un véhicule apparaît ici 30 jours avant son échéance.',
+    overdue: 'Un véhicule apparaît ici une fois son échéance passée.',
+  },
+  addVehicle: 'Ajouter un véhicule',
+  daysLate_one: '{{count, number}} jour de retard',
+  daysLate_many: '{{count, number}} de jours de retard',
+  daysLate_other: '{{count, number}} jours de retard',
+  expiresToday: 'Expire aujourd’hui',
+  daysLeft_one: 'Encore {{count, number}} jour',
+  daysLeft_many: 'Encore {{count, number}} de jours',
+  daysLeft_other: 'Encore {{count, number}} jours',
+  upToDate: 'À jour',
+  expires: 'Expire le',
+  expired: 'Expiré le',
+  fee: 'Tarif annuel',
+  noFee: 'Sans tarif',
+  notSet: 'À définir',
+  recordPayment: 'Encaisser',
+  openVehicle: 'Traceur, SIM et historique',
+  obstacle: {
+    pending: {
+      title: 'Aucun traceur n’a encore été posé',
+      detail: 'La première année commence une fois la pose terminée.',
+    },
+    removed: {
+      title: 'Le traceur a été déposé',
+      detail: 'Il n’y a rien à renouveler avant une nouvelle pose.',
+    },
+    customerDeleted: {
+      title: 'Ce client a été supprimé',
+      detail: 'Si vous le restaurez, ses véhicules reviennent dans Échéances.',
+    },
+    noFee: {
+      title: 'Ce véhicule n’a pas de tarif',
+      detail: 'Il en faut un pour encaisser un renouvellement.',
+    },
+  },
+  bookInstall: 'Planifier la pose',
+  openCustomer: 'Ouvrir le client',
+  setFee: 'Définir le tarif',
+  partPayments: 'Acomptes',
+  paidSoFar: 'Payé : {{paid, money}}',
+  leftToPay: 'Reste : {{left, money}}',
+  feeCovered: 'Les acomptes couvrent le tarif',
+  feeCoveredDetail:
+    'Ils totalisent {{paid, money}}. Modifiez l’échéance pour accorder l’année.',
+  paidInParts: 'Payé en plusieurs fois',
+  giveYear: 'Renouveler jusqu’au {{expiry, day}}',
+  followUps: 'Relances',
+  addFollowUp: 'Noter une relance',
+  saveFollowUp: 'Enregistrer la relance',
+  followUpSaved: 'Relance enregistrée',
+  noFollowUp: 'Pas encore de relance',
+  noFollowUpMessage:
+    'Notez chaque appel pour que la personne suivante sache ce qui a été dit.',
+  outcome: 'Résultat',
+  note: 'Note',
+  nextDate: 'Prochaine date',
+  nextDateHint:
+    'Facultatif. Dès ce jour-là, ce renouvellement ressort dans la liste.',
+  inDays_one: 'Dans {{count}} jour',
+  inDays_many: 'Dans {{count}} de jours',
+  inDays_other: 'Dans {{count}} jours',
+  callToday: 'Rappeler aujourd’hui',
+  callOn: 'Rappeler le {{day}}',
+  callMissed: 'Appel prévu le {{day}}',
+  nextCall: 'Prochain appel : {{day}}',
+  changeExpiry: 'Modifier l’échéance',
+  changeExpiryHint: 'Pour les paiements échelonnés et les erreurs',
+  changeExpiryMessage:
+    'Aucun paiement n’est enregistré. La modification et son motif figurent dans l’historique du véhicule.',
+  presentExpiry: 'Échéance actuelle',
+  newExpiry: 'Nouvelle échéance',
+  becomesActive: 'Le véhicule devient actif',
+  becomesActiveDetail: 'Ne le faites que s’il a déjà un traceur.',
+  expiryChanged: '{{plate}} expire désormais le {{expiry, day}}',
+};

@@ -1,0 +1,47 @@
+import type { Translation } from '@installbay/domain/messages/translation';
+import type * as en from '../en/scanning';
+
+export const scanning: Translation<typeof en.scanning> = {
+  scan: 'Scanner',
+  title_device: 'Scannez le boîtier',
+  title_sim: 'Scannez la SIM',
+  hint_device: 'Code-barres ou QR code de l’IMEI',
+  hint_sim: 'Code-barres ou QR code de l’ICCID',
+  typeHint_device: 'IMEI ou n° de série',
+  typeHint_sim: 'ICCID ou téléphone',
+  torchOn: 'Allumer la lampe',
+  torchOff: 'Éteindre la lampe',
+  typeInstead: 'Saisir le code',
+  typedCode: 'Saisissez ou collez le code',
+  use: 'Valider',
+  checking: 'Vérification',
+  deniedTitle: 'L’appareil photo est désactivé pour Installbay',
+  deniedMessage:
+    'Autorisez-le dans les réglages pour scanner. Vous pouvez toujours saisir le code.',
+  openSettings: 'Ouvrir les réglages',
+  unavailableTitle: 'L’appareil photo est indisponible',
+  unavailableMessage: 'Vous pouvez toujours saisir le code.',
+  mismatch: 'Le code ne correspond pas à ce champ',
+  scanInstead_device: 'Scannez le boîtier.',
+  scanInstead_sim: 'Scannez la SIM.',
+  looksLike: {
+    imei: 'C’est l’IMEI d’un boîtier.',
+    iccid: 'C’est l’ICCID d’une SIM.',
+    rounded: 'Un tableur a arrondi ce numéro.',
+    link: 'C’est une adresse web.',
+    productBarcode: 'C’est le code-barres commercial du produit.',
+    number: 'Ce numéro a trop ou pas assez de chiffres.',
+    text: 'Ce n’est pas un numéro de série connu.',
+  },
+  whichOne: 'Lequel est le bon ?',
+  notInStock: 'Pas en stock – réceptionner ?',
+  receiveIt: 'Réceptionner',
+  notInStockAsk: 'Pas en stock',
+  askToReceive:
+    'Demandez au magasinier ou au bureau de réceptionner {{identifier}}.',
+  checkDigit: 'La clé de contrôle semble fausse',
+  notChecked: 'Pas encore vérifié',
+  companion_device: 'Ce code contient aussi un boîtier',
+  companion_sim: 'Ce code contient aussi une SIM',
+  useCompanion: 'Utiliser {{identifier}}',
+};
