@@ -1,3 +1,4 @@
+import { andes } from './andes';
 import { savanna } from './savanna';
 import type { DemoCompany } from './types';
 
@@ -12,4 +13,4 @@ const empty: DemoCompany = {
   staff: [{ role: 'admin', name: 'Jordan Lee', email: 'admin@fresh.test' }],
 };
 
-export const DEV_COMPANIES: DemoCompany[] = [savanna, empty];
+export const DEV_COMPANIES: DemoCompany[] = [savanna, empty, andes];
