@@ -56,6 +56,8 @@ export const instant = v.pipe(
     because('notADay'),
   ),
   v.transform(value => new Date(value).toISOString()),
+  // Its zone may have carried it past the first or last day, where no list could page to it.
+  v.check(value => isDay(value.slice(0, 10)), because('notADay')),
 );
 
 /** A decimal string, zero or more. Forms pass what was typed through `readAmount` first. */

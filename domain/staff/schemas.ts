@@ -65,6 +65,9 @@ export type StaffFilter = v.InferOutput<typeof staffFilterSchema>;
 export const roleSchema = v.object({
   name,
   permissions: v.pipe(
+    v.array(v.unknown()),
+    v.transform(listed => [...new Set(listed)]),
+    v.maxLength(PERMISSIONS.length, because('tooLarge')),
     v.array(v.picklist(PERMISSIONS)),
     v.transform(withNeeded),
   ),

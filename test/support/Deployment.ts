@@ -1,9 +1,9 @@
-import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { dropDatabase, ensureDatabase } from '../../dev/databases';
 import { runScript } from './commands';
+import { spawnServer } from './serverProcess';
 
 /** A registry and one company, set up and served by the commands that a host runs. */
 export class Deployment {
@@ -23,9 +23,8 @@ export class Deployment {
       Object.entries({ ...options, '--api-base': apiBase }).flat(),
       settings,
     );
-    await this.serve('serve', apiBase, settings);
-    this.registryUrl = await freeAddress();
-    await this.serve('serveRegistry', this.registryUrl, settings);
+    await this.serve('serve', { ...settings, PORT: new URL(apiBase).port });
+    this.registryUrl = await this.serve('serveRegistry', settings);
     return stdout;
   }
 
@@ -35,22 +34,10 @@ export class Deployment {
     await dropDatabase(`${this.name}_registry`);
   }
 
-  /** A server's first line of output says that it is listening. */
-  private serve(command: string, address: string, settings: object) {
-    const { hostname: HOST, port: PORT } = new URL(address);
-    const server = spawn(
-      process.execPath,
-      ['--import', 'tsx', `server/commands/${command}.ts`],
-      {
-        env: { ...process.env, ...settings, HOST, PORT },
-        stdio: ['ignore', 'pipe', 'inherit'],
-      },
-    );
+  private serve(command: 'serve' | 'serveRegistry', settings: object) {
+    const server = spawnServer(command, settings);
     this.servers.push(server);
-    return new Promise((resolve, reject) => {
-      server.stdout.on('data', resolve);
-      server.on('exit', () => reject(new Error(`${command} did not start`)));
-    });
+    return server.listening;
   }
 }
 

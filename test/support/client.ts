@@ -16,7 +16,8 @@ export function clientFor(base: string, token?: string) {
       body: JSON.stringify(body),
     });
     const bytes = Buffer.from(await reply.arrayBuffer());
-    const isJson = reply.headers.get('content-type')?.includes('json');
+    const isJson =
+      method !== 'HEAD' && reply.headers.get('content-type')?.includes('json');
     return {
       status: reply.status,
       headers: reply.headers,
