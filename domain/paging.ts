@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { note, shortText } from './fields';
+import { shortText, text } from './fields';
 import { LIMITS } from './limits';
 import { because } from './refusals';
 
@@ -11,7 +11,7 @@ export interface Page<Item> {
 /** What every list takes. Spread `pageSchema.entries` to add filters. */
 export const pageSchema = v.object({
   q: v.optional(shortText),
-  cursor: v.optional(note),
+  cursor: v.optional(text),
   limit: v.optional(
     v.pipe(
       v.string(),

@@ -26,10 +26,7 @@ export async function runOnce(
       refusal('tooLong', { limit: LIMITS.nameLength }),
     );
   }
-  const requestHash = hash(
-    'sha256',
-    withoutSecrets([request.method, request.url, request.body]),
-  );
+  const requestHash = hashOf(request);
   if (!(await claimKey(context, key, requestHash))) {
     return replay(context, key, requestHash);
   }
@@ -41,6 +38,15 @@ export async function runOnce(
     .where('key', '=', key)
     .execute();
   return result;
+}
+
+function hashOf({ method, url, body }: FastifyRequest): string {
+  try {
+    return hash('sha256', withoutSecrets([method, url, body]));
+  } catch {
+    // JSON can be parsed to a depth at which it can no longer be written.
+    throw new RefusedError(422, refusal('unreadableRequest'));
+  }
 }
 
 /** If another request holds the key, this waits until that one commits or rolls back. */

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 
 /** Each of these characters is several once normalised, and together they barely compress. */
-const SWELLING_TEXT = String.fromCharCode(
+export const SWELLING_TEXT = String.fromCharCode(
   ...fc.sample(fc.integer({ min: 0x3300, max: 0x3357 }), {
     seed: 1,
     numRuns: 200,

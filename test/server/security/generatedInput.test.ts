@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { addInvoice } from '../../support/billing';
-import { bookRemoval } from '../../support/records';
+import { addCustomer, bookRemoval } from '../../support/records';
 import { startCompany } from '../../support/server';
 import { QUOTE } from '../../support/staff';
-import { awkwardSegment, RUNS, spoiled } from './awkward';
+import { awkwardSegment, RUNS, spoiled, SWELLING_TEXT } from './awkward';
 import { call, ROUTES } from './routes';
 
 let company;
@@ -80,6 +80,41 @@ test('the registry never answers spoiled input with a 500', async () => {
     }),
     { ...RUNS, numRuns: RUNS.numRuns * 10 },
   );
+});
+
+test.each([
+  ['is empty', 'application/json', ''],
+  ['is cut short', 'application/json', '{"name": "Rift'],
+  ['is XML', 'application/xml', '<customer/>'],
+  ['sets a prototype', 'application/json', '{"__proto__": {"name": "Rift"}}'],
+  [
+    'is nested 100,000 deep',
+    'application/json',
+    '['.repeat(1e5) + ']'.repeat(1e5),
+  ],
+])('a body that %s is refused as unreadable', async (_, type, body) => {
+  const reply = await fetch(`${company.settings.apiBase}/customers`, {
+    method: 'POST',
+    body,
+    headers: {
+      Authorization: `Bearer ${company.admin.token}`,
+      'Content-Type': type,
+      'Idempotency-Key': 'one',
+    },
+  });
+
+  expect(await reply.json()).toMatchObject({ code: 'unreadableRequest' });
+});
+
+test('a list pages past a name that swells when it is normalised', async () => {
+  const twin = { name: SWELLING_TEXT, phone: '0711222333' };
+  await Promise.all([addCustomer(company, twin), addCustomer(company, twin)]);
+  const path = `/customers?phone=${twin.phone}&limit=1`;
+  const { nextCursor } = await company.admin.read(path);
+
+  const { items } = await company.admin.read(`${path}&cursor=${nextCursor}`);
+
+  expect(items).toMatchObject([twin]);
 });
 
 test('a huge list of permissions is refused whole, without reading each', async () => {
