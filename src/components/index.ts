@@ -55,6 +55,7 @@ export * from './layout/Footer';
 export * from './layout/Pair';
 export * from './layout/Screen';
 export * from './layout/SectionTitle';
+export * from './layout/SuccessScreen';
 export * from './layout/useBottomInset';
 export * from './layout/usePullToRefresh';
 export * from './lists/DetailList';
