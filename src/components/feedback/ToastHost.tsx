@@ -6,11 +6,10 @@ import { toastHidden } from '@/store/toast.slice';
 import { corners, depth, motion, spacing } from '@/theme';
 import { Notice } from './Notice';
 
-/** Shows at the top, clear of the keyboard and of the buttons under the thumb. */
-export function ToastHost(): ReactElement | null {
+/** Shows each toast, says it to a screen reader, and takes it away again. */
+export function ToastHost(): ReactElement {
   const dispatch = useStoreDispatch();
   const message = useStoreState(state => state.toast.message);
-  const { top } = useSafeAreaInsets();
 
   useEffect(() => {
     if (!message) {
@@ -24,9 +23,21 @@ export function ToastHost(): ReactElement | null {
     return () => clearTimeout(timer);
   }, [dispatch, message]);
 
+  return <Toast />;
+}
+
+interface ToastProps {
+  /** A sheet is a window above the app's, so it draws the toast again. */
+  isCopy?: boolean;
+}
+
+/** Sits at the top, clear of the keyboard and of the buttons under the thumb. */
+export function Toast({ isCopy }: ToastProps): ReactElement | null {
+  const message = useStoreState(state => state.toast.message);
+  const top = useSafeAreaInsets().top + spacing.between;
   return (
     message && (
-      <View style={[styles.toast, { top: top + spacing.between }]}>
+      <View aria-hidden={isCopy} style={[styles.toast, { top }]}>
         <Notice tone={message.tone} title={message.text} />
       </View>
     )

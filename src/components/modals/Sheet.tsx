@@ -1,39 +1,22 @@
-import {
-  useContext,
-  useEffect,
-  useLayoutEffect,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BackHandler,
-  Keyboard,
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, corners, motion, sizes, spacing } from '@/theme';
-import { Coverable, CoverContext } from '../layout/Coverable';
+import { colors, corners, sizes, spacing } from '@/theme';
 import { FieldScroller } from '../layout/FieldScroller';
+import { Screen } from '../layout/Screen';
 import { Text } from '../text/Text';
+import { SheetWindow } from './SheetWindow';
+import { useSheetMotion } from './useSheetMotion';
 
 interface Props {
   title: string;
   onClose(): void;
   /** Stays under the content, and above the keyboard. */
   footer?: ReactNode;
-  /** For content that scrolls by itself: the sheet is tall, and adds no padding. */
+  /** For a list, which scrolls and clears the home bar by itself: the sheet is tall, and adds no padding. */
   holdsList?: boolean;
   children: ReactNode;
 }
@@ -51,19 +34,7 @@ export function Sheet({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
-  const isCovered = useContext(CoverContext) !== null;
-  const drop = useSharedValue(useWindowDimensions().height / 2);
-  const rise = useAnimatedStyle(() => ({
-    transform: [{ translateY: drop.get() }],
-  }));
-  useEffect(() => {
-    drop.set(
-      withTiming(0, {
-        duration: motion.sheetMilliseconds,
-        easing: Easing.out(Easing.cubic),
-      }),
-    );
-  }, [drop]);
+  const { position, drag } = useSheetMotion(onClose);
   // KeyboardAvoidingView makes no room for a keyboard that was already open.
   useLayoutEffect(() => {
     if (Keyboard.isVisible()) {
@@ -72,54 +43,45 @@ export function Sheet({
   }, []);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={isCovered ? BackHandler.exitApp : onClose}
-    >
-      <Coverable>
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-bottom}
-          style={styles.scrim}
+    <SheetWindow onClose={onClose}>
+      <Screen background="scrim">
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={() => onClose()}
+          style={[styles.outside, { minHeight: top + sizes.target }]}
+        />
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.sheet,
+            holdsList ? styles.tall : { paddingBottom: bottom },
+            position,
+          ]}
         >
-          <Pressable
-            role="button"
-            aria-label={t('common.close')}
-            onPress={onClose}
-            style={[styles.outside, { minHeight: top + sizes.target }]}
-          />
-          <Animated.View
-            onAccessibilityEscape={onClose}
-            style={[
-              styles.sheet,
-              holdsList && styles.tall,
-              { paddingBottom: bottom },
-              rise,
-            ]}
-          >
-            <View style={styles.handle} />
-            <Text role="heading" variant="title" style={styles.title}>
-              {title}
-            </Text>
-            {holdsList ? (
-              children
-            ) : (
-              <FieldScroller contentContainerStyle={styles.padded}>
-                {children}
-              </FieldScroller>
-            )}
-            {footer && <View style={styles.padded}>{footer}</View>}
-          </Animated.View>
-        </KeyboardAvoidingView>
-      </Coverable>
-    </Modal>
+          <GestureDetector gesture={drag}>
+            <View collapsable={false}>
+              <View style={styles.handle} />
+              <Text role="heading" variant="title" style={styles.title}>
+                {title}
+              </Text>
+            </View>
+          </GestureDetector>
+          {holdsList ? (
+            children
+          ) : (
+            <FieldScroller contentContainerStyle={styles.padded}>
+              {children}
+            </FieldScroller>
+          )}
+          {footer && <View style={styles.padded}>{footer}</View>}
+        </Animated.View>
+      </Screen>
+    </SheetWindow>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
   outside: { flexGrow: 1 },
   sheet: {
     flexShrink: 1,
