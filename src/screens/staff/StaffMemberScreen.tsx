@@ -1,3 +1,4 @@
+import type { Instant } from '@installbay/domain/days';
 import type { StaffDetail } from '@installbay/domain/staff/types';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -15,7 +16,6 @@ import {
   RECORD_ICONS,
   RecordRow,
   RowGroup,
-  SavedDataBanner,
   Screen,
 } from '@/components';
 import { useRead } from '@/hooks/useRead';
@@ -56,9 +56,8 @@ export function StaffMemberScreen({
           />
         }
       />
-      <SavedDataBanner savedAt={read.savedAt} />
       <Body onRefresh={read.refresh}>
-        <StaffHero person={person} />
+        <StaffHero person={person} savedAt={read.savedAt} />
         <RowGroup>
           <RecordRow
             icon={ShieldCheck}
@@ -89,7 +88,12 @@ export function StaffMemberScreen({
   );
 }
 
-function StaffHero({ person }: { person: StaffDetail }): ReactElement {
+interface HeroProps {
+  person: StaffDetail;
+  savedAt: Instant | null;
+}
+
+function StaffHero({ person, savedAt }: HeroProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const rates = [
@@ -116,7 +120,7 @@ function StaffHero({ person }: { person: StaffDetail }): ReactElement {
     </>
   );
   return (
-    <Hero card={<FiguresCard figures={rates} />}>
+    <Hero card={<FiguresCard figures={rates} />} savedAt={savedAt}>
       <Identity
         mark={person.name}
         title={person.name}
