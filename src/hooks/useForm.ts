@@ -26,7 +26,7 @@ export interface FieldBinding<Value> {
   onChange(value: Value): void;
 }
 
-/** What `FormScreen` and `FormSheet` need of any form. */
+/** What `FormScreen` and `DiscardGuard` need of any form. */
 export interface FormControls extends SaveProgress {
   errors: FieldErrors;
   isDirty: boolean;

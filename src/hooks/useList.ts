@@ -13,7 +13,8 @@ export interface List<FirstPage extends Page<unknown>> extends Read<FirstPage> {
   items: FirstPage['items'];
   hasMore: boolean;
   isLoadingMore: boolean;
-  loadMore(): void;
+  /** Left out while it could do nothing, because a `FlatList` reports its end only once. */
+  loadMore?: () => void;
 }
 
 export function useList<Result extends Page<unknown>, Filter>(
@@ -35,11 +36,7 @@ export function useList<Result extends Page<unknown>, Filter>(
     [pages],
   );
 
-  function loadMore(): void {
-    if (query.hasNextPage && !query.isFetching && !query.isError) {
-      query.fetchNextPage();
-    }
-  }
+  const canLoadMore = query.hasNextPage && !query.isFetching && !query.isError;
 
   return {
     ...read,
@@ -47,6 +44,6 @@ export function useList<Result extends Page<unknown>, Filter>(
     items,
     hasMore: query.hasNextPage,
     isLoadingMore: query.isFetchingNextPage,
-    loadMore,
+    loadMore: canLoadMore ? () => query.fetchNextPage() : undefined,
   };
 }

@@ -103,6 +103,8 @@ export function PagedList<Item extends { id: string }>({
           ) : null
         }
         onEndReached={list.loadMore}
+        // One screen ahead. Left out, it is two points.
+        onEndReachedThreshold={1}
         refreshControl={usePullToRefresh(list.refresh)}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
