@@ -41,6 +41,8 @@ export const email = v.pipe(
 export const phone = v.pipe(
   name,
   v.check(value => digitsOf(value).length >= 5, because('notAPhone')),
+  // The longest number has 15 digits, after a 00.
+  v.check(value => digitsOf(value).length <= 17, because('severalPhones')),
 );
 
 export const day = v.pipe(text, v.check(isDay, because('notADay')));

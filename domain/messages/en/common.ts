@@ -9,6 +9,7 @@ export const commonRefusals = {
     'This holds a character that cannot be saved. Type it again.',
   notAnEmail: 'Enter an email address, like name@company.com',
   notAPhone: 'Enter a phone number',
+  severalPhones: 'Enter one phone number',
   notADay: 'That date does not exist',
   notATime: 'Give a date and time with its zone, like 2027-01-31T10:30:00Z',
   notAnAmount: 'Enter a number with at most two decimals',

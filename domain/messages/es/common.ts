@@ -12,6 +12,7 @@ export const commonRefusals: Translation<typeof en.commonRefusals> = {
     'Hay un carácter que no se puede guardar. Escribe el texto de nuevo.',
   notAnEmail: 'Ingresa un correo, como nombre@empresa.com',
   notAPhone: 'Ingresa un número de teléfono',
+  severalPhones: 'Ingresa un solo número de teléfono',
   notADay: 'Esa fecha no existe',
   notATime: 'Indica fecha y hora con su zona, como 2027-01-31T10:30:00Z',
   notAnAmount: 'Ingresa un número con dos decimales como máximo',

@@ -12,6 +12,7 @@ export const commonRefusals: Translation<typeof en.commonRefusals> = {
     'Un caractère ne peut pas être enregistré. Saisissez le texte à nouveau.',
   notAnEmail: 'Saisissez une adresse e-mail, comme nom@entreprise.com',
   notAPhone: 'Saisissez un numéro de téléphone',
+  severalPhones: 'Saisissez un seul numéro de téléphone',
   notADay: 'Cette date n’existe pas',
   notATime:
     'Indiquez une date et une heure avec leur fuseau, comme 2027-01-31T10:30:00Z',
