@@ -1,7 +1,8 @@
-import type { Day } from '../days';
-import { isMoreThan } from '../money';
+import { dayOf, type Day } from '../days';
+import { isMoreThan, type Money } from '../money';
 import { refusal, type Refusal } from '../refusals';
-import type { Renewal } from './types';
+import { renewedExpiry } from './timing';
+import type { FollowUpSummary, Renewal } from './types';
 
 export function whyNotFollowUpOn(
   nextDate: Day | null,
@@ -22,16 +23,25 @@ export function whyNotChangeExpiry(
     : refusal('changedMeanwhile');
 }
 
-/** Whether the day set for the next call has come. */
-export function isCallDue(
-  { lastFollowUp }: Pick<Renewal, 'lastFollowUp'>,
-  today: Day,
-): boolean {
-  const nextDate = lastFollowUp?.nextDate;
-  return nextDate ? nextDate <= today : false;
+/** The last follow-up, unless the vehicle has since been renewed, which settles what was promised. */
+export function openFollowUp(
+  { lastFollowUp, renewalExpiry }: Renewal,
+  timeZone: string,
+): FollowUpSummary | null {
+  if (!lastFollowUp || !renewalExpiry) {
+    return lastFollowUp;
+  }
+  const calledOn = dayOf(lastFollowUp.createdAt, timeZone);
+  const earliestExpiryIfRenewed = renewedExpiry(null, calledOn);
+  return renewalExpiry < earliestExpiryIfRenewed ? lastFollowUp : null;
 }
 
-export function hasFee({ renewalFee }: Renewal): boolean {
+/** Whether the day set for the next call has come. */
+export function isCallDue({ nextDate }: FollowUpSummary, today: Day): boolean {
+  return nextDate !== null && nextDate <= today;
+}
+
+export function hasFee({ renewalFee = '0' }: { renewalFee?: Money }): boolean {
   return isMoreThan(renewalFee, '0');
 }
 

@@ -26,6 +26,11 @@ export interface FollowUp {
   createdAt: Instant;
 }
 
+export type FollowUpSummary = Pick<
+  FollowUp,
+  'outcome' | 'nextDate' | 'createdAt'
+>;
+
 /** A vehicle, as the people who chase its fee see it. */
 export interface Renewal {
   /** The vehicle's id. */
@@ -40,7 +45,7 @@ export interface Renewal {
   customerName: string;
   customerPhone: string;
   customerDeletedAt: Instant | null;
-  lastFollowUp: Pick<FollowUp, 'outcome' | 'nextDate' | 'createdAt'> | null;
+  lastFollowUp: FollowUpSummary | null;
 }
 
 export interface RenewalDetail extends Renewal, Omit<Vehicle, 'renewalFee'> {

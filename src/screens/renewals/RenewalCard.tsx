@@ -1,5 +1,12 @@
-import { hasFee, isCallDue } from '@installbay/domain/renewals/rules';
-import type { Renewal } from '@installbay/domain/renewals/types';
+import {
+  hasFee,
+  isCallDue,
+  openFollowUp,
+} from '@installbay/domain/renewals/rules';
+import type {
+  FollowUpSummary,
+  Renewal,
+} from '@installbay/domain/renewals/types';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
 import type { ReactElement } from 'react';
@@ -8,6 +15,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Column, Glyph, Plate, Row, Text } from '@/components';
 import { useDates } from '@/hooks/useDates';
 import { useLinks } from '@/hooks/useLinks';
+import { useSession } from '@/hooks/useSession';
 import { useFormat } from '@/i18n/wording';
 import { colors, corners, spacing } from '@/theme';
 import { dotted } from '@/utils/dotted';
@@ -16,14 +24,15 @@ import { RenewalPill } from './RenewalPill';
 export function RenewalCard({ renewal }: { renewal: Renewal }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const needsCall = isCallDue(renewal, useDates().today);
+  const links = useLinks();
+  const { today } = useDates();
+  const { company } = useSession();
+  const followUp = openFollowUp(renewal, company.timeZone);
+  const followUpText = useFollowUpText(followUp);
+  const needsCall = followUp !== null && isCallDue(followUp, today);
   const ink = needsCall ? 'accentText' : 'muted';
-  const followUp = useFollowUpSummary(renewal);
   return (
-    <Card
-      onPress={useLinks().renewal(renewal.id)}
-      style={needsCall && styles.edged}
-    >
+    <Card onPress={links.renewal(renewal.id)} style={needsCall && styles.edged}>
       <Column gap="tight">
         <Row>
           <Column grows>
@@ -53,22 +62,22 @@ export function RenewalCard({ renewal }: { renewal: Renewal }): ReactElement {
           color={ink}
           style={styles.words}
         >
-          {followUp}
+          {followUpText}
         </Text>
       </View>
     </Card>
   );
 }
 
-function useFollowUpSummary({ lastFollowUp }: Renewal): string {
+function useFollowUpText(followUp: FollowUpSummary | null): string {
   const { t } = useTranslation();
   const format = useFormat();
   const { today, dayOf, nameDay } = useDates();
-  if (!lastFollowUp) {
+  if (!followUp) {
     return t('renewals.noFollowUp');
   }
-  const { nextDate, createdAt } = lastFollowUp;
-  const outcome = t(`followUpOutcome.${lastFollowUp.outcome}`);
+  const { nextDate, createdAt } = followUp;
+  const outcome = t(`followUpOutcome.${followUp.outcome}`);
   if (!nextDate) {
     return dotted(outcome, nameDay(dayOf(createdAt)));
   }

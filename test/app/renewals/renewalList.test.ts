@@ -1,12 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { fill, launchAs, startCompany, tap } from '../../support/app';
+import { fill, startCompany } from '../../support/app';
+import { payRenewal } from '../../support/billing';
+import { openRenewals } from '../../support/renewalPages';
 import { addFollowUp, addVehicleExpiringIn } from '../../support/renewals';
-
-async function openRenewals(company) {
-  const phone = await launchAs(company, company.admin);
-  await tap('Renewals');
-  return phone;
-}
 
 test('the header adds up the fees of the open tab', async () => {
   const company = await startCompany();
@@ -45,6 +41,18 @@ test.each([
   await openRenewals(company);
 
   expect(await screen.findByText(summary)).toBeVisible();
+});
+
+test('a promise that was kept is not a missed call a year later', async () => {
+  const company = await startCompany();
+  const vehicle = await addVehicleExpiringIn(company, 10);
+  await addFollowUp(company, vehicle, { nextDate: '2027-01-09' });
+  await payRenewal(company, vehicle);
+  await company.setTime('2028-01-07T09:00:00+03:00');
+
+  await openRenewals(company);
+
+  expect(await screen.findByText('No follow-up yet')).toBeVisible();
 });
 
 // These zones are the first and the last to reach midnight, so a phone anywhere else is on another day.
