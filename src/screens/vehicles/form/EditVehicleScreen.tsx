@@ -1,5 +1,5 @@
 import type { Instant } from '@installbay/domain/days';
-import { isMoreThan } from '@installbay/domain/money';
+import { hasFee } from '@installbay/domain/renewals/rules';
 import { vehicleSchema } from '@installbay/domain/vehicles/schemas';
 import type { Vehicle } from '@installbay/domain/vehicles/types';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { Card, FormScreen, PendingScreen } from '@/components';
 import { useForm } from '@/hooks/useForm';
 import { useRead } from '@/hooks/useRead';
-import { useSession } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
 import { useFormat } from '@/i18n/wording';
 import type { ScreenProps } from '@/navigation/types';
@@ -38,19 +37,19 @@ function EditVehicleForm({ vehicle, savedAt }: Props): ReactElement {
   const stack = useStack();
   const toast = useToast();
   const format = useFormat();
-  const { can } = useSession();
-  const { id, plate, make, model, renewalFee: fee = '0' } = vehicle;
-  const renewalFee = isMoreThan(fee, '0') ? format.amount(fee) : '';
+  const { id, plate, make, model, renewalFee = '0' } = vehicle;
+  const shownFee = hasFee(vehicle) ? format.amount(renewalFee) : '';
   const form = useForm({
     draftName: `vehicle/${id}`,
-    initialValues: { plate, make, model, renewalFee },
+    initialValues: { plate, make, model, renewalFee: shownFee },
     schema: vehicleSchema,
     toInput: (values, amountIn) => ({
       ...values,
-      // A cleared fee is sent as zero, because the server keeps one that is left out.
-      renewalFee: can('renewals.work')
-        ? amountIn('renewalFee', values.renewalFee) || '0'
-        : null,
+      // An untouched fee is left out, so the server keeps its own. A cleared one is zero.
+      renewalFee:
+        values.renewalFee === shownFee
+          ? null
+          : amountIn('renewalFee', values.renewalFee) || '0',
     }),
     endpoint: vehiclesService.editVehicle,
     toRequest: input => ({ id, ...input }),
