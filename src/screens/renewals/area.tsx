@@ -3,7 +3,7 @@ import type { Area } from '@/navigation/area';
 import { Stack } from '@/navigation/Stack';
 import { NewFollowUpScreen } from './NewFollowUpScreen';
 import { RenewalListScreen } from './RenewalListScreen';
-import { RenewalScreen } from './RenewalScreen';
+import { RenewalScreen } from './page/RenewalScreen';
 
 export const renewalArea: Area = {
   screens: can =>

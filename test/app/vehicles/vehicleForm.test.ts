@@ -24,7 +24,7 @@ test('a vehicle added with a fee and an expiry opens as active', async () => {
   expect(
     await screen.findByLabelText('Yearly fee: Ksh 6,000.50'),
   ).toBeVisible();
-  expect(screen.getByLabelText('Renewal date: 1 Jun 2027')).toBeVisible();
+  expect(screen.getByLabelText('Expires: 1 Jun 2027')).toBeVisible();
   expect(screen.getByText('Active')).toBeVisible();
 });
 
@@ -65,4 +65,21 @@ test('someone who does not work renewals edits a vehicle without its fee', async
   await tap('Save vehicle');
 
   expect(await screen.findByText('Toyota Probox')).toBeVisible();
+});
+
+test('saving a stale form keeps a fee that was changed meanwhile', async () => {
+  const company = await startCompany();
+  const vehicle = await addDueVehicle(company);
+  await openVehicle(company, vehicle);
+  await chooseFromMenu('Edit vehicle');
+  await fill('Model', 'Probox');
+  await company.admin.put(`/vehicles/${vehicle.id}`, {
+    ...vehicle,
+    renewalFee: '120',
+  });
+
+  await tap('Save vehicle');
+
+  await screen.findByText('Toyota Probox');
+  expect(screen.getByLabelText('Yearly fee: Ksh 120.00')).toBeVisible();
 });

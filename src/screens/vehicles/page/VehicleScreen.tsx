@@ -1,15 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Header, PendingScreen, Screen, SectionTitle } from '@/components';
+import {
+  Header,
+  PendingScreen,
+  RECORD_ICONS,
+  Screen,
+  SectionTitle,
+  VehicleStatusPill,
+} from '@/components';
 import { useRead } from '@/hooks/useRead';
 import { useSession } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/types';
 import { Timeline } from '@/screens/timeline/Timeline';
 import { vehiclesService } from '@/services/vehicles.service';
+import { VehicleHero } from '../VehicleHero';
+import { OwnerAndRenewal } from './OwnerAndRenewal';
+import { TrackerSection } from './TrackerSection';
 import { VehicleFooter } from './VehicleFooter';
-import { VehicleHero } from './VehicleHero';
 import { VehicleMenu } from './VehicleMenu';
-import { OwnerAndRenewal, TrackerSection } from './VehicleSections';
 
 export function VehicleScreen({ route }: ScreenProps<'Vehicle'>): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +39,12 @@ export function VehicleScreen({ route }: ScreenProps<'Vehicle'>): ReactElement {
         record={read}
         renderHeader={savedAt => (
           <>
-            <VehicleHero vehicle={vehicle} savedAt={savedAt} />
+            <VehicleHero
+              vehicle={vehicle}
+              icon={RECORD_ICONS.vehicle}
+              pill={<VehicleStatusPill status={vehicle.status} />}
+              savedAt={savedAt}
+            />
             <OwnerAndRenewal vehicle={vehicle} />
             <TrackerSection vehicle={vehicle} />
             <SectionTitle title={t('vehicles.page.history')} />

@@ -2,7 +2,6 @@ import type { VehicleDetail } from '@installbay/domain/vehicles/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  CallButton,
   RECORD_ICONS,
   RecordRow,
   RowGroup,
@@ -11,40 +10,9 @@ import {
   UnitStatusPill,
 } from '@/components';
 import { useLinks } from '@/hooks/useLinks';
-import { RenewalPill } from '@/screens/renewals/RenewalPill';
-import { dotted } from '@/utils/dotted';
 
 interface Props {
   vehicle: VehicleDetail;
-}
-
-export function OwnerAndRenewal({ vehicle }: Props): ReactElement {
-  const { t } = useTranslation();
-  const links = useLinks();
-  const { id, name, phone, deletedAt } = vehicle.customer;
-  const openRenewal = links.renewal(vehicle.id);
-  return (
-    <RowGroup>
-      <RecordRow
-        icon={RECORD_ICONS.customer}
-        title={name}
-        subtitle={dotted(deletedAt && t('vehicles.page.ownerDeleted'), phone)}
-        control={<CallButton name={name} phone={phone} />}
-        onPress={links.customer(id)}
-      />
-      {openRenewal && (
-        <RecordRow
-          icon={RECORD_ICONS.renewal}
-          title={t('vehicles.page.renewal')}
-          subtitle={t('vehicles.page.renewalHint')}
-          trailing={
-            vehicle.status === 'active' && <RenewalPill renewal={vehicle} />
-          }
-          onPress={openRenewal}
-        />
-      )}
-    </RowGroup>
-  );
 }
 
 export function TrackerSection({ vehicle }: Props): ReactElement {

@@ -1,7 +1,7 @@
 import type { Day } from '@installbay/domain/days';
 import { expiryChangeSchema } from '@installbay/domain/renewals/schemas';
 import type { Renewal } from '@installbay/domain/renewals/types';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, DayField, Fact, Notice, TextField } from '@/components';
 import { useForm } from '@/hooks/useForm';
@@ -29,12 +29,14 @@ export function ChangeExpirySheet({
   const { t } = useTranslation();
   const format = useFormat();
   const toast = useToast();
+  // The page may refresh under the sheet, which must not pass for having seen a newer date.
+  const [expiryBefore, setExpiryBefore] = useState(renewalExpiry);
   const form = useForm({
     // A draft begun from another date must not replace the one that is suggested now.
     draftName: `expiry/${id}/${suggestion.expiryAfter}`,
     initialValues: suggestion,
     schema: expiryChangeSchema,
-    toInput: values => ({ ...values, expiryBefore: renewalExpiry }),
+    toInput: values => ({ ...values, expiryBefore }),
     endpoint: renewalsService.changeExpiry,
     toRequest: change => ({ id, ...change }),
     onSaved({ renewalExpiry: expiry }) {
@@ -42,6 +44,12 @@ export function ChangeExpirySheet({
       toast(t('renewals.expiryChanged', { plate, expiry }));
     },
   });
+  const wasToldOfNewDate =
+    form.failure?.kind === 'refused' && expiryBefore !== renewalExpiry;
+  if (wasToldOfNewDate) {
+    setExpiryBefore(renewalExpiry);
+  }
+
   return (
     <ConfirmSheet
       title={t('renewals.changeExpiry')}

@@ -51,7 +51,7 @@ function useWayForward(
   }
   if (scheduledJob) {
     return {
-      label: t('jobs.openJob', { job: scheduledJob.number }),
+      label: t('vehicles.page.openJob', { job: scheduledJob.number }),
       onPress: links.job(scheduledJob),
     };
   }
@@ -61,7 +61,7 @@ function useWayForward(
       vehicle: { id, name: plate },
     });
   return {
-    label: t('renewals.bookInstall'),
+    label: t('vehicles.page.book_install'),
     onPress: can(...JOB_PERMISSIONS) ? book : undefined,
   };
 }
