@@ -1,4 +1,5 @@
 import type { TestCompany, TestPerson } from './company';
+import { addStaffWith } from './home';
 import { addCustomer, addVehicle } from './records';
 
 /** They own a vehicle, so deleting them only marks them. */
@@ -9,23 +10,9 @@ export async function addDeletedCustomer(company: TestCompany, given = {}) {
   return customer;
 }
 
-export function followUpOn({ admin }: TestCompany, vehicle) {
-  return admin.save(`/renewals/${vehicle.id}/follow-ups`, {
-    outcome: 'promised',
-    note: 'Will pay on Friday',
-  });
-}
-
 /** Someone who keeps the customer list and may do nothing else. */
-export async function addClerk(company: TestCompany) {
-  const { admin } = company;
-  const role = await admin.save('/roles', {
-    name: 'Clerk',
-    permissions: ['customers.view', 'customers.write'],
-  });
-  const clerk = await company.addStaff('office');
-  await admin.put(`/staff/${clerk.id}`, { ...clerk.staff, roleId: role.id });
-  return clerk;
+export function addClerk(company: TestCompany) {
+  return addStaffWith(company, ['customers.write']);
 }
 
 export async function customerNames(person: TestPerson, filter = {}) {

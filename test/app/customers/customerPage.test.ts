@@ -11,12 +11,9 @@ import {
   openCustomer,
   openCustomers,
 } from '../../support/customerPages';
-import {
-  addDeletedCustomer,
-  customerNames,
-  followUpOn,
-} from '../../support/customers';
+import { addDeletedCustomer, customerNames } from '../../support/customers';
 import { addCustomer, addVehicle, fitTracker } from '../../support/records';
+import { addFollowUp, addVehicleExpiringIn } from '../../support/renewals';
 
 test('the office sees the vehicles, the balance and what is due', async () => {
   const company = await startCompany();
@@ -41,6 +38,33 @@ test('a technician sees no money and no way to edit', async () => {
     screen.queryByText(/Balance|Invoices|Payments|Add vehicle/),
   ).toBeNull();
   expect(screen.queryByLabelText('More actions')).toBeNull();
+});
+
+test.each([
+  [-2, '2 days late'],
+  [30, '30 days left'],
+  [31, 'Up to date'],
+])(
+  'a vehicle whose expiry is %i days away is marked "%s"',
+  async (days, pill) => {
+    const company = await startCompany();
+    await addVehicleExpiringIn(company, days);
+
+    await openCustomer(company);
+
+    expect(await screen.findByText(pill)).toBeVisible();
+  },
+);
+
+test('a removed vehicle is not marked late', async () => {
+  const company = await startCompany();
+  const { id } = await addVehicleExpiringIn(company, -2);
+  await company.admin.save(`/vehicles/${id}/mark-removed`);
+
+  await openCustomer(company);
+
+  expect(await screen.findByText('Removed')).toBeVisible();
+  expect(screen.queryByText(/late$/)).toBeNull();
 });
 
 test('opening a customer costs two requests', async () => {
@@ -79,7 +103,7 @@ test('the history puts each record into words', async () => {
   const vehicle = await addDueVehicle(company, { plate: 'KDA 733B' });
   const invoice = await addInvoice(company, { customerId: vehicle.customerId });
   await reversePayment(company, await payInvoice(company, invoice));
-  await followUpOn(company, vehicle);
+  await addFollowUp(company, vehicle);
   await openCustomer(company);
 
   await tap('History');

@@ -5,23 +5,29 @@ import { addStaffWith } from '../../support/home';
 import { addDevice, bookInstall } from '../../support/records';
 import { addVehicleExpiringIn } from '../../support/renewals';
 
-async function findTile(caption, figure) {
-  const tile = await screen.findByRole('button', { name: caption });
+async function findTile(label, figure) {
+  const tile = await screen.findByRole('button', { name: label });
   return within(tile).getByText(figure);
 }
 
-test('the Overdue tile opens the overdue renewals that it counted', async () => {
-  const company = await startCompany();
-  await addVehicleExpiringIn(company, -21, { plate: 'KCU 660P' });
-  await addVehicleExpiringIn(company, 5, { plate: 'KDE 118A' });
-  await launchAs(company, company.admin);
-  await findTile('Renewals to chase', '1');
+test.each([
+  ['Due', 'KDE 118A', 'KCU 660P'],
+  ['Overdue', 'KCU 660P', 'KDE 118A'],
+])(
+  'the %s tile opens the renewals that it counted',
+  async (tile, counted, other) => {
+    const company = await startCompany();
+    await addVehicleExpiringIn(company, -21, { plate: 'KCU 660P' });
+    await addVehicleExpiringIn(company, 5, { plate: 'KDE 118A' });
+    await launchAs(company, company.admin);
+    await findTile(tile, '1');
 
-  await tap('Renewals to chase');
+    await tap(tile);
 
-  expect(await screen.findByText('KCU 660P')).toBeVisible();
-  expect(screen.queryByText('KDE 118A')).toBeNull();
-});
+    expect(await screen.findByText(counted)).toBeVisible();
+    expect(screen.queryByText(other)).toBeNull();
+  },
+);
 
 test('Receivables opens the unpaid invoices that it added up', async () => {
   const company = await startCompany();
@@ -54,9 +60,9 @@ test('the Low stock tile opens the models that are low', async () => {
   const company = await startCompany();
   await addDevice(company, { model: 'Concox GT06N' });
   await launchAs(company, company.admin);
-  await findTile('Models to reorder', '1');
+  await findTile('Low stock', '1');
 
-  await tap('Models to reorder');
+  await tap('Low stock');
 
   expect(await screen.findByText('Concox GT06N')).toBeVisible();
   expect(screen.queryByText('Receivables')).toBeNull();
@@ -124,4 +130,16 @@ test('Home keeps its figures when the signal goes', async () => {
 
   expect(await screen.findByText('Viewing saved data')).toBeVisible();
   expect(screen.getByText('Ksh 250.00')).toBeVisible();
+});
+
+test('a Home that could not load comes back with Retry', async () => {
+  const company = await startCompany();
+  await company.setFault('refuse');
+  await launchAs(company, company.admin);
+  await screen.findByText('Retry');
+  await company.setFault('none');
+
+  await tap('Retry');
+
+  expect(await screen.findByText('Receivables')).toBeVisible();
 });

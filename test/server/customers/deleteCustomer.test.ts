@@ -90,6 +90,16 @@ test('a restored customer is listed again', async () => {
   expect(await customerNames(company.admin)).toEqual([name]);
 });
 
+test("a restored customer's vehicles are back in the renewals queue", async () => {
+  const company = await startCompany();
+  const { id, customerId } = await addDueVehicle(company);
+  await company.admin.delete(`/customers/${customerId}`);
+
+  await company.admin.save(`/customers/${customerId}/restore`);
+
+  expect((await company.admin.read('/renewals')).items).toMatchObject([{ id }]);
+});
+
 test('a vehicle added during a deletion either keeps its customer or is refused', async () => {
   const company = await startCompany();
   const { admin } = company;

@@ -7,8 +7,8 @@ import {
   voidInvoice,
 } from '../../support/billing';
 import { NOW } from '../../support/company';
-import { followUpOn } from '../../support/customers';
 import { addCustomer, bookInstall, fitTracker } from '../../support/records';
+import { addFollowUp } from '../../support/renewals';
 import { startCompany } from '../../support/server';
 
 async function historyOf({ admin }, recordPath: string) {
@@ -21,7 +21,7 @@ test("a customer's timeline holds their jobs, invoices, payments and follow-ups,
   const { customerId, plate } = vehicle;
   const invoice = await addInvoice(company, { customerId, total: '250.10' });
   const payment = await payInvoice(company, invoice, { amount: '100' });
-  await followUpOn(company, vehicle);
+  await addFollowUp(company, vehicle, { note: 'Will pay on Friday' });
   await addInvoice(company);
 
   expect(await historyOf(company, `/customers/${customerId}`)).toMatchObject([

@@ -71,6 +71,17 @@ test('a vehicle cannot move to a deleted customer', async () => {
   expect(reply.body.code).toBe('customerDeleted');
 });
 
+test('a vehicle bought from a deleted customer is back in the renewals queue', async () => {
+  const company = await startCompany();
+  const vehicle = await addDueVehicle(company);
+  const buyer = await addCustomer(company);
+  await company.admin.delete(`/customers/${vehicle.customerId}`);
+
+  await move(company, vehicle, buyer.id);
+
+  expect((await company.admin.read('/renewals')).items).toHaveLength(1);
+});
+
 test('a vehicle cannot move to its own owner', async () => {
   const company = await startCompany();
   const vehicle = await addVehicle(company);

@@ -1,6 +1,6 @@
 import { addDueVehicle, payRenewal } from '../../support/billing';
-import { followUpOn } from '../../support/customers';
 import { addVehicle, bookInstall, fitTracker } from '../../support/records';
+import { addFollowUp } from '../../support/renewals';
 import { startCompany } from '../../support/server';
 
 test('a vehicle with no history can be deleted', async () => {
@@ -15,7 +15,7 @@ test('a vehicle with no history can be deleted', async () => {
 test.each([
   ['a job', (company, vehicle) => bookInstall(company, { vehicle })],
   ['a payment', payRenewal],
-  ['a follow-up', followUpOn],
+  ['a follow-up', addFollowUp],
 ])('a vehicle with %s cannot be deleted', async (_record, addRecord) => {
   const company = await startCompany();
   const vehicle = await addDueVehicle(company, { plate: 'KDA 733B' });
