@@ -28,8 +28,9 @@ const IN_OUR_FONTS =
 
 /** A company whose dates are in a script that the fonts lack, such as Thai, gets English ones. */
 export function forPrint(context: Context): Context {
-  const { company, wording, now } = context;
-  return IN_OUR_FONTS.test(wording.format.dayAndTime(now))
-    ? context
-    : { ...context, wording: createWording({ ...company, locale: 'en-GB' }) };
+  if (IN_OUR_FONTS.test(context.wording.format.dayAndTime(context.now))) {
+    return context;
+  }
+  const company = { ...context.company, locale: 'en-GB' };
+  return { ...context, company, wording: createWording(company) };
 }

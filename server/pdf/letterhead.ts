@@ -1,16 +1,11 @@
+import type { Instant } from '@installbay/domain/days';
 import { LOGO_SVG } from '@installbay/domain/logo';
+import type { Wording } from '@installbay/domain/wording';
 import drawSvg from 'svg-to-pdfkit';
-import type { Context } from '../context';
 import { COLORS, drawRule, STYLES } from './look';
 import type { Frame } from './paginate';
+import type { PrintOrder } from './paper';
 import { drawOnOneLine, type Lane, type Pdf } from './text';
-
-export interface Letterhead {
-  title: string;
-  subtitle: string;
-  /** Amounts are printed bare, so each page names their currency. */
-  hasAmounts: boolean;
-}
 
 const LOGO = { top: 32, size: 36, gap: 10 };
 const FIRST_LINE = 31;
@@ -22,9 +17,10 @@ const SUBTITLE = { ...STYLES.muted, size: 9 };
 export function drawLetterhead(
   pdf: Pdf,
   frame: Frame,
-  { company, wording }: Context,
-  { title, subtitle, hasAmounts }: Letterhead,
+  wording: Wording,
+  { company, paper }: PrintOrder,
 ): void {
+  const { title, subtitle, hasAmounts } = paper;
   const indent = LOGO.size + LOGO.gap;
   const left: Lane = {
     left: frame.left + indent,
@@ -52,8 +48,8 @@ export function drawLetterhead(
 export function drawFooter(
   pdf: Pdf,
   frame: Frame,
-  { wording: { t, format }, now }: Context,
-  numbering: { page: number; pages: number },
+  { t, format }: Wording,
+  { now, ...numbering }: { now: Instant; page: number; pages: number },
 ): void {
   const top = frame.bottom + 12;
   const made = t('pdf.made', { time: format.dayAndTime(now) });

@@ -1,5 +1,5 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { measureRow, type Band, type Table } from './table';
+import type { Table } from './paper';
+import { measureRow, type Band } from './table';
 import type { Lane, Pdf } from './text';
 
 /** The part of a page that tables may fill. */
@@ -13,11 +13,7 @@ export type Page = { band: Band; top: number }[];
 const GAP_BETWEEN_TABLES = 16;
 
 /** Shares the rows out over pages, with their table's headings above them on each. */
-export async function paginate(
-  pdf: Pdf,
-  frame: Frame,
-  tables: Table[],
-): Promise<Page[]> {
+export function paginate(pdf: Pdf, frame: Frame, tables: Table[]): Page[] {
   const pages: Page[] = [];
   let page: Page = [];
   let top = frame.top;
@@ -40,7 +36,6 @@ export async function paginate(
         page = [];
         top = frame.top;
         headingsDue = headings;
-        await letOthersRun();
       }
       if (headingsDue) {
         place(headingsDue);

@@ -1,4 +1,5 @@
 import { COLORS, drawRule, STYLES } from './look';
+import type { Table, TableColumn, TableRow } from './paper';
 import {
   drawLines,
   drawOnOneLine,
@@ -7,32 +8,6 @@ import {
   type Lane,
   type Pdf,
 } from './text';
-
-export interface TableColumn {
-  heading?: string;
-  /** Its share of the table's width. */
-  width: number;
-  /** Set to the right, and never broken over two lines. */
-  isNumber?: boolean;
-}
-
-export interface TableRow {
-  cells: string[];
-  /** A `remark` has one cell, as wide as the table. */
-  look?: keyof typeof LOOKS;
-}
-
-export interface Table {
-  columns: TableColumn[];
-  rows: Iterable<TableRow>;
-  /** The part of the page's width that it takes, from 0 to 1. All of it unless given. */
-  span?: { from: number; to: number };
-  /** Starts level with the table before it, which must be short enough for one page. */
-  isBesideLast?: boolean;
-  textSize?: number;
-  /** Leaves out the line under each row. */
-  isUnruled?: boolean;
-}
 
 /** A row that has been measured and can be drawn on any page. */
 export interface Band {

@@ -30,7 +30,20 @@ function withFont(pdf: Pdf, { face }: Run, style: TextStyle): Pdf {
   return pdf.font(FONT_FILES[face][style.weight], style.size);
 }
 
+// A line is measured to wrap it, to fit it and to align it, and most lines come up again.
+const widthsAtOnePoint = {
+  regular: new Map<string, number>(),
+  bold: new Map<string, number>(),
+};
+
 function widthOf(pdf: Pdf, line: string, style: TextStyle): number {
+  const known = widthsAtOnePoint[style.weight];
+  const width = known.get(line) ?? measure(pdf, line, { ...style, size: 1 });
+  known.set(line, width);
+  return width * style.size;
+}
+
+function measure(pdf: Pdf, line: string, style: TextStyle): number {
   return runsOf(line, 'ltr').reduce(
     (sum, run) => sum + withFont(pdf, run, style).widthOfString(run.text),
     0,

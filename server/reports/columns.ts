@@ -1,6 +1,7 @@
 import { dayOf } from '@installbay/domain/days';
 import type { MessageKey } from '@installbay/domain/wording';
 import type { Context } from '../context';
+import { endOfDay } from '../database/dayBounds';
 import type {
   Column,
   Heading,
@@ -42,6 +43,18 @@ export function dayColumn<Row>(
   return { type: 'day', heading, width: 66, read };
 }
 
+/** The row's own day. Finding one is slow and rows come in order, so it is kept until it ends. */
+export function dateColumn<Row extends ReportRow>(): Column<Row> {
+  let last = { timeZone: '', day: '', from: '', until: '' };
+  return dayColumn('date', ({ at }, { company: { timeZone } }) => {
+    if (timeZone !== last.timeZone || at < last.from || at >= last.until) {
+      const day = dayOf(at, timeZone);
+      last = { timeZone, day, from: at, until: endOfDay(day, timeZone) };
+    }
+    return last.day;
+  });
+}
+
 export function amountColumn<Row>(
   heading: Heading,
   field: NumberColumn<Row>['field'],
@@ -54,10 +67,6 @@ export function countColumn<Row>(
   field: NumberColumn<Row>['field'],
 ): Column<Row> {
   return { type: 'count', heading, width: 42, field };
-}
-
-export function dayOfRow({ at }: ReportRow, { company }: Context): string {
-  return dayOf(at, company.timeZone);
 }
 
 export function categoryOfRow({ category }: ReportRow): MessageKey {

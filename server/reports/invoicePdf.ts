@@ -6,8 +6,8 @@ import { getInvoice } from '../billing/invoiceQueries';
 import type { Context } from '../context';
 import { FileReply } from '../http/route';
 import { forPrint } from '../pdf/fonts';
-import { renderPdf } from '../pdf/renderPdf';
-import type { Table } from '../pdf/table';
+import type { Table } from '../pdf/paper';
+import { streamPdf } from './streamPdf';
 
 const TEXT_SIZE = 10;
 
@@ -18,7 +18,7 @@ export async function invoicePdf(
 ): Promise<FileReply> {
   const context = forPrint(requested);
   const invoice = await getInvoice(context, id);
-  const pdf = renderPdf(context, {
+  const pdf = streamPdf(context, {
     layout: 'portrait',
     title: context.wording.t(
       invoice.status === 'void' ? 'invoicePdf.voidTitle' : 'invoicePdf.title',

@@ -10,11 +10,11 @@ import type { Readable } from 'node:stream';
 import type { Context } from '../context';
 import { RefusedError } from '../http/errors';
 import { forPrint } from '../pdf/fonts';
-import { renderPdf } from '../pdf/renderPdf';
-import type { Table, TableRow } from '../pdf/table';
+import type { Table, TableRow } from '../pdf/paper';
 import { readCell } from './columns';
 import type { Column, Report, ReportRow } from './definition';
 import { inSnapshot, readInBatches } from './rows';
+import { streamPdf } from './streamPdf';
 import { readTotals, type Totals } from './totals';
 
 /** Reads everything first, so that no connection is held while the pages are drawn. */
@@ -24,25 +24,21 @@ export async function reportPdf<Row extends ReportRow>(
   range: DayRange,
 ): Promise<Readable> {
   const context = forPrint(requested);
-  const { totals, rows } = await inSnapshot(context, async snapshot => {
-    const read = await readTotals(snapshot, report, range);
-    checkFitsPdf(read.rowCount);
-    const all: Row[] = [];
-    for await (const batch of readInBatches(snapshot, report, range)) {
-      all.push(...batch);
-    }
-    return { totals: read, rows: all };
+  const tables = await inSnapshot(context, async snapshot => {
+    const totals = await readTotals(snapshot, report, range);
+    checkFitsPdf(totals.rowCount);
+    return [
+      figureTable(context, totals),
+      barTable(context, report.name, totals),
+      await readRowTable(snapshot, report, range, totals),
+    ];
   });
-  return renderPdf(context, {
+  return streamPdf(context, {
     layout: 'landscape',
     title: context.wording.t(`reportName.${report.name}`),
     subtitle: describeRange(range, context.wording),
     hasAmounts: report.measure === 'amount',
-    tables: [
-      figureTable(context, totals),
-      barTable(context, report.name, totals),
-      rowTable(context, report, rows, totals),
-    ],
+    tables,
   });
 }
 
@@ -98,12 +94,12 @@ function barTable(
   };
 }
 
-function rowTable<Row extends ReportRow>(
+async function readRowTable<Row extends ReportRow>(
   context: Context,
   report: Report<Row>,
-  rows: Row[],
+  range: DayRange,
   { columnTotals }: Totals,
-): Table {
+): Promise<Table> {
   const { t, format } = context.wording;
   const printed = report.columns.flatMap((column, index) =>
     column.width
@@ -111,20 +107,22 @@ function rowTable<Row extends ReportRow>(
       : [],
   );
 
-  function* tableRows(): Generator<TableRow> {
-    if (rows.length === 0) {
-      yield { look: 'remark', cells: [t('report.empty')] };
-    }
-    for (const row of rows) {
-      yield {
-        cells: printed.map(column =>
-          print(column.type, readCell(column, row, context), format),
-        ),
-      };
-    }
-    const sums = printed.map(({ type, total }) => print(type, total, format));
-    yield { look: 'total', cells: sums.with(0, t('report.total')) };
+  function toTableRow(row: Row): TableRow {
+    const cells = printed.map(column =>
+      print(column.type, readCell(column, row, context), format),
+    );
+    return { cells };
   }
+
+  const rows: TableRow[] = [];
+  for await (const batch of readInBatches(context, report, range)) {
+    rows.push(...batch.map(toTableRow));
+  }
+  if (rows.length === 0) {
+    rows.push({ look: 'remark', cells: [t('report.empty')] });
+  }
+  const sums = printed.map(({ type, total }) => print(type, total, format));
+  rows.push({ look: 'total', cells: sums.with(0, t('report.total')) });
 
   return {
     columns: printed.map(column => ({
@@ -132,7 +130,7 @@ function rowTable<Row extends ReportRow>(
       width: column.width,
       isNumber: 'field' in column,
     })),
-    rows: tableRows(),
+    rows,
   };
 }
 

@@ -11,6 +11,7 @@ type Entries<Result> = SelectQueryBuilder<
   Result
 >;
 
+// Other requests are served between batches, so each is only a few milliseconds of work.
 const BATCH_ROWS = 100;
 
 /** Whether a moment falls on one of the range's days, on the company's clock. */

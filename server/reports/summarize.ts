@@ -1,3 +1,4 @@
+import { dayOf } from '@installbay/domain/days';
 import type { DayRange } from '@installbay/domain/reports/ranges';
 import type {
   ReportEntry,
@@ -5,7 +6,6 @@ import type {
 } from '@installbay/domain/reports/types';
 import type { Context } from '../context';
 import { endOfDay } from '../database/dayBounds';
-import { dayOfRow } from './columns';
 import type { Report, ReportRow } from './definition';
 import { inSnapshot, selectRows } from './rows';
 import { readTotals } from './totals';
@@ -17,13 +17,14 @@ export function summarize<Row extends ReportRow>(
   report: Report<Row>,
   range: DayRange,
 ): Promise<ReportSummary> {
-  const midnight = endOfDay(context.today, context.company.timeZone);
+  const { timeZone } = context.company;
+  const midnight = endOfDay(context.today, timeZone);
 
   function toEntry(row: Row): ReportEntry {
     return {
       id: String(row.id),
       category: row.category,
-      day: dayOfRow(row, context),
+      day: dayOf(row.at, timeZone),
       amount: row.amount,
       ...report.describe(row),
     };

@@ -2,8 +2,7 @@ import { sql } from 'kysely';
 import {
   amountColumn,
   categoryOfRow,
-  dayColumn,
-  dayOfRow,
+  dateColumn,
   textColumn,
   wordColumn,
 } from '../columns';
@@ -44,7 +43,7 @@ export const commissions: Report<LedgerRow> = {
     left join customers on customers.id = coalesce(jobs.customer_id, payments.customer_id)
     where ${isDuring('commissions.createdAt', range, context)}`,
   columns: [
-    dayColumn('date', dayOfRow),
+    dateColumn(),
     textColumn('staffMember', 150, row => row.barLabel),
     wordColumn('source', 80, categoryOfRow),
     textColumn('job', 64, row => row.job),

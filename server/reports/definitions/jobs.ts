@@ -4,8 +4,7 @@ import { sql } from 'kysely';
 import {
   categoryOfRow,
   countColumn,
-  dayColumn,
-  dayOfRow,
+  dateColumn,
   textColumn,
   wordColumn,
 } from '../columns';
@@ -56,7 +55,7 @@ export const jobs: Report<ReportedJob> = {
     left join units as sims on sims.id = jobs.sim_id
     where ${isDuring('datedAt', range, context)}`,
   columns: [
-    dayColumn('date', dayOfRow),
+    dateColumn(),
     textColumn('job', 58, row => row.number),
     wordColumn('type', 54, row => `jobType.${row.type}`),
     wordColumn('status', 64, row =>

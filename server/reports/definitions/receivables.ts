@@ -3,8 +3,8 @@ import type { Money } from '@installbay/domain/money';
 import { sql } from 'kysely';
 import {
   amountColumn,
+  dateColumn,
   dayColumn,
-  dayOfRow,
   textColumn,
   wordColumn,
 } from '../columns';
@@ -55,7 +55,7 @@ export const receivables: Report<UnpaidInvoice> = {
       where invoices.balance > 0 and ${isDuring('invoices.createdAt', range, context)}`;
   },
   columns: [
-    dayColumn('date', dayOfRow),
+    dateColumn(),
     textColumn('invoice', 62, row => row.number),
     textColumn('customer', 180, row => row.customer),
     textColumn('phone', 86, row => row.phone),

@@ -8,8 +8,8 @@ import {
   amountColumn,
   categoryOfRow,
   CSV_ONLY,
+  dateColumn,
   dayColumn,
-  dayOfRow,
   textColumn,
   wordColumn,
 } from '../columns';
@@ -84,7 +84,7 @@ export const renewals: Report<PaymentOrExpiry> = {
     left join vehicles on vehicles.id = renewals.vehicle_id
     left join customers on customers.id = renewals.customer_id`,
   columns: [
-    dayColumn('date', dayOfRow),
+    dateColumn(),
     textColumn('plate', 58, row => row.plate),
     textColumn('customer', 130, row => row.customer),
     textColumn('phone', 86, row => row.phone),

@@ -5,8 +5,7 @@ import {
   categoryOfRow,
   countColumn,
   CSV_ONLY,
-  dayColumn,
-  dayOfRow,
+  dateColumn,
   textColumn,
   wordColumn,
 } from '../columns';
@@ -57,7 +56,7 @@ export const stock: Report<Movement> = {
     left join staff on staff.id = movements.staff_id
     where previous_identifier is null and ${isDuring('movements.createdAt', range, context)}`,
   columns: [
-    dayColumn('date', dayOfRow),
+    dateColumn(),
     wordColumn('type', 54, row => `unitKind.${row.kind}`),
     textColumn('product', 104, row => row.barLabel),
     textColumn('identifier', 116, row => groupIdentifier(row.identifier)),
