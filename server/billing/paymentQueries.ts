@@ -7,6 +7,7 @@ import { searchedNumber } from '../company/numbers';
 import type { Context } from '../context';
 import { customerMatches } from '../customers/queries';
 import { readPage } from '../database/paging';
+import { narrowed } from '../database/search';
 import type { Tables } from '../database/tables';
 import { staffName } from '../staff/staffName';
 
@@ -91,11 +92,13 @@ export async function listPayments(
   if (exact.items.length > 0) {
     return exact;
   }
-  return readPage(
-    payments.where(customerMatches(filter.q)),
-    NEWEST_FIRST,
-    filter,
+  const isTheirs = await narrowed(
+    context.db,
+    'customers',
+    customerMatches(filter.q),
+    'payments.customerId',
   );
+  return readPage(payments.where(isTheirs), NEWEST_FIRST, filter);
 }
 
 function filterPayments(context: Context, filter: PaymentFilter): PaymentQuery {

@@ -1,55 +1,38 @@
-import type { Job, JobDetail, JobMove } from '@installbay/domain/jobs/types';
+import type { JobDetail, JobMove } from '@installbay/domain/jobs/types';
 import type { Money } from '@installbay/domain/money';
 import { can } from '@installbay/domain/permissions';
-import type { NotNull } from 'kysely';
+import { sql } from 'kysely';
 import type { Context } from '../context';
-import { getPerson } from '../staff/people';
-import { getUnit } from '../stock/queries';
-import { getJob } from './queries';
+import { findUnits } from '../stock/queries';
+import { selectJobs } from './queries';
+
+const MOVES = sql<JobMove[]>`array(
+  select json_build_object('unitId', unit_id, 'fromStatus', from_status, 'toStatus', to_status)
+  from movements where job_id = jobs.id and cause = jobs.type order by position
+)`;
+
+// Until it is completed, an install is worth its technician's present rate.
+const COMMISSION = sql<Money | null>`case
+  when jobs.type = 'install' and jobs.status = 'scheduled' then staff.install_commission
+  when jobs.status = 'completed' then (select amount from commissions where source_id = jobs.id)
+end`;
 
 export async function getJobDetail(
   context: Context,
   id: string,
 ): Promise<JobDetail> {
-  const job = await getJob(context, id);
+  const { commission, ...job } = await selectJobs(context)
+    .select([MOVES.as('moves'), COMMISSION.as('commission')])
+    .where('jobs.id', '=', id)
+    .executeTakeFirstOrThrow();
+  const unitIds = [job.deviceId, job.simId].filter(unitId => unitId !== null);
+  const units = await findUnits(context, 'units.id', unitIds);
+  const maySeeCommission =
+    job.technicianId === context.staff.id || can(context.role, 'reports.view');
   return {
     ...job,
-    device: job.deviceId
-      ? await getUnit(context, 'device', job.deviceId)
-      : null,
-    sim: job.simId ? await getUnit(context, 'sim', job.simId) : null,
-    moves: job.completedAt ? await listMoves(context, job) : [],
-    commission: await findCommission(context, job),
+    device: units.find(unit => unit.kind === 'device') ?? null,
+    sim: units.find(unit => unit.kind === 'sim') ?? null,
+    commission: (maySeeCommission && commission) || undefined,
   };
-}
-
-function listMoves({ db }: Context, job: Job): Promise<JobMove[]> {
-  return db
-    .selectFrom('movements')
-    .select(['unitId', 'fromStatus', 'toStatus'])
-    .where('jobId', '=', job.id)
-    .where('cause', '=', job.type)
-    .orderBy('position')
-    .$narrowType<{ fromStatus: NotNull }>()
-    .execute();
-}
-
-async function findCommission(
-  { db, staff, role }: Context,
-  job: Job,
-): Promise<Money | undefined> {
-  const maySee = job.technicianId === staff.id || can(role, 'reports.view');
-  if (!maySee || job.type === 'removal' || job.status === 'cancelled') {
-    return undefined;
-  }
-  if (job.status === 'scheduled') {
-    const technician = await getPerson(db, job.technicianId);
-    return technician.staff.installCommission;
-  }
-  const credit = await db
-    .selectFrom('commissions')
-    .select('amount')
-    .where('sourceId', '=', job.id)
-    .executeTakeFirst();
-  return credit?.amount;
 }

@@ -46,5 +46,5 @@ export const stock = `
     created_at timestamptz(3) not null
   );
   create index on movements (unit_id, position, id);
-  create index on movements (created_at);
+  create index on movements (created_at, position);
 `;

@@ -31,7 +31,7 @@ export const jobs = `
   create index on jobs (dated_at, id);
   create index on jobs (status, dated_at, id);
   create index on jobs (technician_id, status, dated_at, id);
-  create index on jobs (customer_id, dated_at, id);
+  create index on jobs (customer_id, coalesce(cancelled_at, dated_at), id);
   create index on jobs (vehicle_id, dated_at, id);
   create index on jobs (device_id);
   create index on jobs (sim_id);

@@ -19,7 +19,11 @@ interface SourceRow {
 export type Source = RawBuilder<SourceRow>;
 
 export function unionOf(sources: Source[]): Source {
-  return sql`(${sql.join(sources, sql` union all `)})`;
+  // Each in the timeline's own order, so that PostgreSQL merges them and reads only one page.
+  const ordered = sources.map(
+    source => sql`(${source} order by at desc, id desc)`,
+  );
+  return sql`(${sql.join(ordered, sql` union all `)})`;
 }
 
 function belongsTo({ kind, id }: TimelineSubject): RawBuilder<boolean> {
