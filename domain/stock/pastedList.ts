@@ -16,9 +16,10 @@ const QUOTED_CELL = /"([^"]*)"/g;
 const IDENTIFIER_HEADING = /imei|iccid/i;
 // An IMSI has 15 digits too.
 const IMSI_HEADING = /imsi/i;
+// In English, Spanish or French, as a supplier may not write in the company's language.
 const ALIAS_HEADINGS: Record<UnitKind, RegExp> = {
-  device: /serial|\bs\/?n\b/i,
-  sim: /msisdn|phone|mobile/i,
+  device: /serial|\bs[eé]rie\b|\bs\/?n\b/i,
+  sim: /msisdn|phone|mobile|tel[eé]fono|celular|m[oó]vil\b/i,
 };
 // A delivery note may head its row numbers "S/N" as well.
 const SHORTEST_ALIAS = 5;
