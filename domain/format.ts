@@ -39,6 +39,9 @@ export function createFormat({ locale, currency, timeZone }: Regional): Format {
     maximumFractionDigits: 2,
   });
 
+  const decimalMark = decimalMarkOf(locale);
+  const groupMark = groupMarkOf(numbers, decimalMark);
+
   function dates(
     options: Intl.DateTimeFormatOptions,
   ): (text: string) => string {
@@ -46,28 +49,47 @@ export function createFormat({ locale, currency, timeZone }: Regional): Format {
     return text => formatter.format(new Date(text));
   }
 
+  // Colombia and Brazil write "7 de ene de 2027", which is too wide for a row or a column.
+  function shortDates(
+    options: Intl.DateTimeFormatOptions,
+  ): (text: string) => string {
+    const write = dates(options);
+    return text => write(text).replace(/ de /g, ' ');
+  }
+
   return {
     // Hermes formats only numbers. A double holds the 14 digits of our largest amount.
     money: amount => currencies.format(Number(amount)),
-    amount: amount => groupAmount(amount, decimalMarkOf(locale)),
+    amount: amount => groupAmount(amount, groupMark, decimalMark),
     currencySymbol: currencies
       .format(0)
       .replace(/\p{Nd}.\p{Nd}{2}/u, '')
       .trim(),
     number: value => numbers.format(Number(value)),
     // A bare day parses as midnight in UTC, so it is shown in UTC too.
-    day: dates({ ...DAY, timeZone: 'UTC' }),
-    shortDay: dates({ ...SHORT_DAY, timeZone: 'UTC' }),
+    day: shortDates({ ...DAY, timeZone: 'UTC' }),
+    shortDay: shortDates({ ...SHORT_DAY, timeZone: 'UTC' }),
     month: dates({ month: 'long', year: 'numeric', timeZone: 'UTC' }),
     shortMonth: dates({ month: 'short', timeZone: 'UTC' }),
     time: dates({ ...TIME, timeZone }),
-    dayAndTime: dates({ ...DAY, ...TIME, timeZone }),
+    dayAndTime: shortDates({ ...DAY, ...TIME, timeZone }),
   };
 }
 
-function groupAmount(amount: Money, decimalMark: string): string {
-  const groupMark = decimalMark === '.' ? ',' : ' ';
+/** The nearest to the locale's own of the marks that `readAmount` reads. */
+function groupMarkOf(numbers: Intl.NumberFormat, decimalMark: string): string {
+  if (decimalMark === '.') {
+    return ',';
+  }
+  return numbers.format(1_000_000).includes('.') ? '.' : ' ';
+}
+
+function groupAmount(
+  amount: Money,
+  groupMark: string,
+  decimalMark: string,
+): string {
   return toMoney(amount)
-    .replace(/\B(?=(\d{3})+\.)/g, groupMark)
-    .replace('.', decimalMark);
+    .replace('.', decimalMark)
+    .replace(/\B(?=(\d{3})+\D)/g, groupMark);
 }
