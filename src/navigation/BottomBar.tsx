@@ -43,13 +43,15 @@ export function BottomBar({
           >
             {tabBarIcon?.({ focused, size: ICON_SIZE, color: colors.brand })}
             {/* Five labels share the width, so they keep their size, as the system's own tab bars do. */}
-            <Text
-              variant={focused ? 'small' : 'caption'}
-              numberOfLines={1}
-              allowFontScaling={false}
-            >
-              {title}
-            </Text>
+            <View style={styles.label}>
+              <Text
+                variant={focused ? 'small' : 'caption'}
+                numberOfLines={1}
+                allowFontScaling={false}
+              >
+                {title}
+              </Text>
+            </View>
           </Touchable>
         );
       })}
@@ -70,6 +72,12 @@ const styles = StyleSheet.create({
     gap: spacing.hair,
     paddingTop: spacing.inside,
     paddingBottom: spacing.small,
+  },
+  // A long word, such as Renovaciones, borrows the gaps beside its neighbours' labels.
+  label: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    marginHorizontal: -spacing.small,
   },
   dotLane: { position: 'absolute', top: 5, alignItems: 'center' },
   dot: {
