@@ -59,13 +59,13 @@ export function createFormat({ locale, currency, timeZone }: Regional): Format {
 
   return {
     // Hermes formats only numbers. A double holds the 14 digits of our largest amount.
-    money: amount => currencies.format(Number(amount)),
+    money: amount => widenSpaces(currencies.format(Number(amount))),
     amount: amount => groupAmount(amount, groupMark, decimalMark),
     currencySymbol: currencies
       .format(0)
       .replace(/\p{Nd}.\p{Nd}{2}/u, '')
       .trim(),
-    number: value => numbers.format(Number(value)),
+    number: value => widenSpaces(numbers.format(Number(value))),
     // A bare day parses as midnight in UTC, so it is shown in UTC too.
     day: shortDates({ ...DAY, timeZone: 'UTC' }),
     shortDay: shortDates({ ...SHORT_DAY, timeZone: 'UTC' }),
@@ -74,6 +74,11 @@ export function createFormat({ locale, currency, timeZone }: Regional): Format {
     time: dates({ ...TIME, timeZone }),
     dayAndTime: shortDates({ ...DAY, ...TIME, timeZone }),
   };
+}
+
+/** French groups thousands with a narrow no-break space, which the app's typeface lacks. */
+function widenSpaces(text: string): string {
+  return text.replace(/\u202f/g, '\u00a0');
 }
 
 /** The nearest to the locale's own of the marks that `readAmount` reads. */

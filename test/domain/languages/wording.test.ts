@@ -30,3 +30,7 @@ test.each([
 ])('a day in %s is as short as %s', (locale, day) => {
   expect(wordingFor(locale).format.day('2027-01-07')).toBe(day);
 });
+
+test('French thousands are parted by a space that the typeface has', () => {
+  expect(wordingFor('fr-FR').format.number(12_500)).toBe('12\u00a0500');
+});
