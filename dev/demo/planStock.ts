@@ -1,6 +1,6 @@
 import type { Unit } from '@installbay/domain/stock/types';
 import type { Context } from '../../server/context';
-import { receiveDevice, receiveSim } from '../../server/stock/receiveUnit';
+import { receiveUnit } from '../../server/stock/receiveUnit';
 import {
   SAMPLE_ICCID,
   SAMPLE_IMEI,
@@ -18,7 +18,7 @@ export function receiveSomeDevice(
   context: Context,
   known: { imei?: string; model?: string; serial?: string } = {},
 ): Promise<Unit> {
-  return receiveDevice(context, {
+  return receiveUnit(context, 'device', {
     imei: known.imei ?? withCheckDigit(dice.fill('35693804######')),
     model: known.model ?? dice.pick(business.deviceModels),
     serial: known.serial ?? dice.fill('11########'),
@@ -30,7 +30,7 @@ export function receiveSomeSim(
   context: Context,
   known: { iccid?: string; operator?: string } = {},
 ): Promise<Unit> {
-  return receiveSim(context, {
+  return receiveUnit(context, 'sim', {
     iccid: known.iccid ?? dice.fill(business.iccidPrefix.padEnd(19, '#')),
     operator: known.operator ?? dice.pick(business.operators),
     msisdn: dice.fill(`${business.phonePrefix} ### ###`),

@@ -1,9 +1,11 @@
+import type { Customer } from '../customers/types';
 import { dayOf, type Day } from '../days';
 import { can, type Permission } from '../permissions';
 import { refusal, type Refusal } from '../refusals';
 import { renewedExpiry } from '../renewals/timing';
 import type { UnitStatus } from '../stock/types';
 import type { Vehicle } from '../vehicles/types';
+import type { Booking } from './schemas';
 import type { Job, JobType, PartOutcome } from './types';
 
 export function whyNotWorkOn(vehicle: Vehicle, type: JobType): Refusal | null {
@@ -19,15 +21,25 @@ export function whyNotWorkOn(vehicle: Vehicle, type: JobType): Refusal | null {
 
 /** `jobId` is the job being edited, or null for a new one. */
 export function whyNotBook(
-  vehicle: Vehicle,
-  type: JobType,
+  vehicle: Vehicle & { customer: Customer },
+  { type, customerId }: Pick<Booking, 'type' | 'customerId'>,
   jobId: string | null,
 ): Refusal | null {
-  const { plate, scheduledJob } = vehicle;
+  const { plate, scheduledJob, customer } = vehicle;
+  if (customer.id !== customerId) {
+    return refusal('vehicleOfAnotherCustomer', { plate });
+  }
   if (scheduledJob && scheduledJob.id !== jobId) {
     return refusal('vehicleAlreadyBooked', { plate, job: scheduledJob.number });
   }
-  return whyNotWorkOn(vehicle, type);
+  return whyNotWorkOn(vehicle, type) ?? whyNotWorkFor(customer, type);
+}
+
+/** A deleted customer's trackers can still be fetched back. */
+function whyNotWorkFor(customer: Customer, type: JobType): Refusal | null {
+  return customer.deletedAt && type === 'install'
+    ? refusal('customerDeleted', { customer: customer.name })
+    : null;
 }
 
 export function whyNotAssign(person: {

@@ -16,6 +16,11 @@ export const bookingSchema = v.object({
 
 export type Booking = v.InferOutput<typeof bookingSchema>;
 
+/** What is left out stays as it is, so a form that is out of date undoes nobody's change. */
+export const jobEditSchema = v.partial(bookingSchema);
+
+export type JobEdit = v.InferOutput<typeof jobEditSchema>;
+
 export const removalOutcomesSchema = v.object({
   deviceOutcome: v.picklist(PART_OUTCOMES),
   simOutcome: v.picklist(PART_OUTCOMES),
@@ -43,7 +48,7 @@ export const jobFilterSchema = v.object({
   ...pageSchema.entries,
   status: v.optional(v.picklist(JOB_STATUSES)),
   technicianId: v.optional(id),
-  /** Completed on this day, or else scheduled for it. */
+  /** The day's work: completed on it, or else scheduled for it. Already fitted is not work. */
   day: v.optional(day),
 });
 

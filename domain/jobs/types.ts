@@ -43,6 +43,7 @@ export interface Job {
   expirySet: Day | null;
   /** Stays set on a job that was completed and then undone. */
   completedAt: Instant | null;
+  completedBy: string | null;
   completedByName: string | null;
   cancelledAt: Instant | null;
   cancelledByName: string | null;
@@ -66,6 +67,8 @@ export interface JobDetail extends Job {
 
 export interface JobPage extends Page<Job> {
   scheduledCount: number;
+  /** Only for one day's jobs, as counting the whole history is slow. */
+  completedCount?: number;
 }
 
 export interface Technician {

@@ -84,6 +84,11 @@ export function unitsToReceive(
     .filter(line => !findings.get(line.identifier));
 }
 
+/** Every unit is on record already, as after a save whose reply was lost. */
+export function isAllKnown(batch: BatchLine[], findings: Findings): boolean {
+  return batch.some(isUnitLine) && unitsToReceive(batch, findings).length === 0;
+}
+
 /** The lines that will be skipped, or that may be mistyped. */
 export function linesToReview(
   batch: BatchLine[],

@@ -1,8 +1,8 @@
 import { whyNotChange } from '@installbay/domain/jobs/rules';
-import type { Booking } from '@installbay/domain/jobs/schemas';
+import { bookingSchema, type JobEdit } from '@installbay/domain/jobs/schemas';
 import type { JobDetail } from '@installbay/domain/jobs/types';
 import type { Context } from '../context';
-import { refuseIf } from '../http/errors';
+import { parseOrRefuse, refuseIf } from '../http/errors';
 import { checkBooking } from './checkBooking';
 import { getJobDetail } from './getJobDetail';
 import { lockJob } from './lockJob';
@@ -10,11 +10,12 @@ import { lockJob } from './lockJob';
 export async function editJob(
   context: Context,
   id: string,
-  input: Booking,
+  edit: JobEdit,
 ): Promise<JobDetail> {
-  const job = await lockJob(context, id, input.vehicleId);
+  const job = await lockJob(context, id, edit.vehicleId);
   refuseIf(whyNotChange(job));
-  const booking = await checkBooking(context, input, job);
+  const edited = parseOrRefuse(bookingSchema, { ...job, ...edit });
+  const booking = await checkBooking(context, edited, id);
 
   await context.db
     .updateTable('jobs')

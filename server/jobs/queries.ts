@@ -1,5 +1,5 @@
 import type { JobFilter } from '@installbay/domain/jobs/schemas';
-import type { Job, JobPage } from '@installbay/domain/jobs/types';
+import type { Job, JobPage, JobStatus } from '@installbay/domain/jobs/types';
 import { can } from '@installbay/domain/permissions';
 import {
   expressionBuilder,
@@ -64,6 +64,7 @@ export function selectJobs(context: Context): JobQuery {
       'jobs.vehicleStatusBefore',
       'jobs.expirySet',
       'jobs.completedAt',
+      'jobs.completedBy',
       staffName('jobs.completedBy').as('completedByName'),
       'jobs.cancelledAt',
       staffName('jobs.cancelledBy').as('cancelledByName'),
@@ -82,24 +83,26 @@ export async function listJobs(
   context: Context,
   filter: JobFilter,
 ): Promise<JobPage> {
-  const { status } = filter;
+  const { status, day } = filter;
   const isWanted = await conditionFor(context, filter);
   const jobs = selectJobs(context).where(isWanted);
   // Work to come starts with the most urgent, and history with the latest.
   const direction = status === 'scheduled' ? 'asc' : 'desc';
-  const [page, scheduledCount] = await Promise.all([
+  const [page, scheduledCount, completedCount] = await Promise.all([
     readPage(
       status ? jobs.where('jobs.status', '=', status) : jobs,
       { by: 'jobs.datedAt', type: 'instant', id: 'jobs.id', direction },
       filter,
     ),
-    countScheduled(context, isWanted),
+    countJobs(context, 'scheduled', isWanted),
+    day ? countJobs(context, 'completed', isWanted) : undefined,
   ]);
-  return { ...page, scheduledCount };
+  return { ...page, scheduledCount, completedCount };
 }
 
-async function countScheduled(
+async function countJobs(
   context: Context,
+  status: JobStatus,
   isWanted: Expression<SqlBool>,
 ): Promise<number> {
   const { count } = await context.db
@@ -108,7 +111,7 @@ async function countScheduled(
     .leftJoin('customers', 'customers.id', 'jobs.customerId')
     .leftJoin('vehicles', 'vehicles.id', 'jobs.vehicleId')
     .select(({ fn }) => fn.countAll<number>().as('count'))
-    .where('jobs.status', '=', sql.lit('scheduled'))
+    .where('jobs.status', '=', sql.lit(status))
     .where(isVisibleTo(context))
     .where(isWanted)
     .executeTakeFirstOrThrow();
@@ -128,6 +131,7 @@ async function conditionFor(
     conditions.push(
       where('jobs.datedAt', '>=', startOfDay(day, timeZone)),
       where('jobs.datedAt', '<', endOfDay(day, timeZone)),
+      where('jobs.alreadyFitted', '=', false),
     );
   }
   if (q) {

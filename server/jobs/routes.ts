@@ -2,6 +2,7 @@ import { reasonSchema } from '@installbay/domain/fields';
 import {
   bookingSchema,
   completionSchema,
+  jobEditSchema,
   jobFilterSchema,
   technicianFilterSchema,
 } from '@installbay/domain/jobs/schemas';
@@ -43,7 +44,7 @@ export const jobRoutes: Route[] = [
     method: 'PUT',
     path: '/jobs/:id',
     allow: JOB_PERMISSIONS,
-    input: bookingSchema,
+    input: jobEditSchema,
     handle: (context, { id, input }) => editJob(context, id, input),
   }),
   route({

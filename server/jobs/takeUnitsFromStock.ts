@@ -4,7 +4,7 @@ import type { Unit, UnitKind } from '@installbay/domain/stock/types';
 import type { Context } from '../context';
 import { lockRows } from '../database/locks';
 import { conflict, invalid, refuseIf } from '../http/errors';
-import { getUnit } from '../stock/queries';
+import { getPickedUnit } from './getPickedUnit';
 
 /** Locks an install's device and SIM, and refuses unless both are in stock. */
 export async function takeUnitsFromStock(
@@ -28,7 +28,7 @@ async function getUnitInStock(
   if (!id) {
     throw invalid(field, refusal('unitNeeded', { context: kind }));
   }
-  const unit = await getUnit(context, kind, id);
+  const unit = await getPickedUnit(context, kind, id);
   if (unit.status === 'installed' && unit.plate) {
     // Whoever loses a race for a unit is told who won.
     const person = await findFitter(context, unit);

@@ -5,27 +5,12 @@ import {
   productOf,
   UNIT_FIELDS,
 } from '@installbay/domain/stock/labels';
-import type {
-  DeviceInput,
-  SimInput,
-  UnitInput,
-} from '@installbay/domain/stock/schemas';
+import type { UnitInput } from '@installbay/domain/stock/schemas';
 import type { Unit, UnitKind } from '@installbay/domain/stock/types';
 import type { Context } from '../context';
 import { conflict } from '../http/errors';
 import { receiveBatch } from './receiveBatch';
 import { selectUnits, toUnit } from './unitRows';
-
-export function receiveDevice(
-  context: Context,
-  device: DeviceInput,
-): Promise<Unit> {
-  return receiveUnit(context, 'device', device);
-}
-
-export function receiveSim(context: Context, sim: SimInput): Promise<Unit> {
-  return receiveUnit(context, 'sim', sim);
-}
 
 export async function receiveUnit(
   context: Context,

@@ -2,6 +2,7 @@ import type { ReasonInput } from '@installbay/domain/fields';
 import type {
   Booking,
   Completion,
+  JobEdit,
   JobFilter,
   TechnicianFilter,
 } from '@installbay/domain/jobs/schemas';
@@ -29,7 +30,7 @@ export const jobsService = api.injectEndpoints({
       url: '/jobs',
       data,
     })),
-    editJob: write<JobDetail, Booking & { id: string }>(
+    editJob: write<JobDetail, JobEdit & { id: string }>(
       build,
       ({ id, ...data }) => ({ method: 'PUT', url: `/jobs/${id}`, data }),
     ),

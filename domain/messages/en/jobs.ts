@@ -14,6 +14,9 @@ export const jobRefusals = {
   vehicleChangedSince: 'The status of {{plate}} has changed since this job',
   unitNeeded_device: 'Scan or type the device to complete this install',
   unitNeeded_sim: 'Scan or type the SIM to complete this install',
+  unitGone_device:
+    'This device is no longer on record. Clear it and scan again.',
+  unitGone_sim: 'This SIM is no longer on record. Clear it and scan again.',
   unitUnpicked: 'Pick a unit that is in stock, or clear this field',
   unitUnchecked: 'No connection – try again',
   expiryAlreadySet:

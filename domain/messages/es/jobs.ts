@@ -19,6 +19,9 @@ export const jobRefusals: Translation<typeof en.jobRefusals> = {
   unitNeeded_device:
     'Escanea o escribe el equipo para completar la instalación',
   unitNeeded_sim: 'Escanea o escribe la SIM para completar la instalación',
+  unitGone_device:
+    'Este equipo ya no está registrado. Bórralo y escanea de nuevo.',
+  unitGone_sim: 'Esta SIM ya no está registrada. Bórrala y escanea de nuevo.',
   unitUnpicked: 'Elige una unidad en stock o borra este campo',
   unitUnchecked: 'Sin conexión – reintenta',
   expiryAlreadySet:

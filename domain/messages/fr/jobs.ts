@@ -19,6 +19,10 @@ export const jobRefusals: Translation<typeof en.jobRefusals> = {
   vehicleChangedSince: 'Le statut de {{plate}} a changé depuis cette mission',
   unitNeeded_device: 'Scannez ou saisissez le boîtier pour terminer cette pose',
   unitNeeded_sim: 'Scannez ou saisissez la SIM pour terminer cette pose',
+  unitGone_device:
+    'Ce boîtier n’est plus enregistré. Effacez-le et scannez de nouveau.',
+  unitGone_sim:
+    'Cette SIM n’est plus enregistrée. Effacez-la et scannez de nouveau.',
   unitUnpicked: 'Choisissez un article en stock ou videz ce champ',
   unitUnchecked: 'Pas de connexion – réessayez',
   expiryAlreadySet:

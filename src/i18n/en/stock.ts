@@ -182,6 +182,7 @@ export const stock = {
     repeated: 'Already in this batch',
     repeats_one: '{{count, number}} repeat was left out',
     repeats_other: '{{count, number}} repeats were left out',
+    allKnown: 'All of these units have been received already',
     nothingYet: 'Nothing to receive yet',
     submit_device_one: 'Receive {{count, number}} device',
     submit_device_other: 'Receive {{count, number}} devices',

@@ -39,6 +39,9 @@ export const jobs: Translation<typeof en.jobs> = {
   bookInstead_install: 'Agendar una instalación',
   bookInstead_removal: 'Agendar el retiro',
   openJob: 'Abrir {{job}}',
+  openCustomer: 'Abrir el cliente',
+  bookFor: 'Agendar para {{customer}}',
+  askOffice: 'Pide a la oficina que lo resuelva.',
   unitsOptional: 'Opcional: el técnico puede escanearlos ese día.',
   takesHold: 'Al completar esta instalación, ese trabajo pierde la reserva.',
   heldFor: 'Para {{job}}',
@@ -70,7 +73,7 @@ export const jobs: Translation<typeof en.jobs> = {
   cancelTitle: '¿Cancelar {{job}}?',
   cancelMessage:
     'Se libera el equipo o la SIM que tenga en reserva. El trabajo queda en el historial.',
-  keepJob: 'Mantener trabajo',
+  keepJob: 'Mantener',
   cancelled: '{{job}} cancelado',
   bookAgain: 'Volver a agendar',
   undo: {

@@ -194,6 +194,7 @@ export const stock: Translation<typeof en.stock> = {
     repeats_one: 'Se omitió {{count, number}} duplicado',
     repeats_many: 'Se omitieron {{count, number}} de duplicados',
     repeats_other: 'Se omitieron {{count, number}} duplicados',
+    allKnown: 'Todas estas unidades ya se recibieron',
     nothingYet: 'Aún no hay nada que recibir',
     submit_device_one: 'Recibir {{count, number}} equipo',
     submit_device_many: 'Recibir {{count, number}} de equipos',

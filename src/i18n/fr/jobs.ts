@@ -39,6 +39,9 @@ export const jobs: Translation<typeof en.jobs> = {
   bookInstead_install: 'Planifier plutôt une pose',
   bookInstead_removal: 'Planifier la dépose',
   openJob: 'Ouvrir {{job}}',
+  openCustomer: 'Ouvrir la fiche du client',
+  bookFor: 'Planifier pour {{customer}}',
+  askOffice: 'Demandez au bureau de s’en occuper.',
   unitsOptional: 'Facultatif : le technicien peut les scanner le jour même.',
   takesHold:
     'Si vous terminez cette pose, l’autre mission perd sa réservation.',
@@ -72,7 +75,7 @@ export const jobs: Translation<typeof en.jobs> = {
   cancelTitle: 'Annuler {{job}} ?',
   cancelMessage:
     'Le boîtier et la SIM réservés sont libérés. La mission reste dans l’historique.',
-  keepJob: 'Garder la mission',
+  keepJob: 'Garder',
   cancelled: '{{job}} annulée',
   bookAgain: 'Replanifier',
   undo: {

@@ -194,6 +194,7 @@ export const stock: Translation<typeof en.stock> = {
     repeats_one: '{{count, number}} doublon a été écarté',
     repeats_many: '{{count, number}} de doublons ont été écartés',
     repeats_other: '{{count, number}} doublons ont été écartés',
+    allKnown: 'Tous ces articles sont déjà réceptionnés',
     nothingYet: 'Rien à réceptionner',
     submit_device_one: 'Réceptionner {{count, number}} boîtier',
     submit_device_many: 'Réceptionner {{count, number}} de boîtiers',

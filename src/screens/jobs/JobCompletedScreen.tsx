@@ -1,22 +1,15 @@
 import type { JobDetail } from '@installbay/domain/jobs/types';
 import Printer from 'lucide-react-native/icons/printer';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Body,
   Button,
-  Column,
   FiguresCard,
-  Footer,
-  GlowCap,
-  Hero,
   Plate,
   RECORD_ICONS,
   RecordRow,
   RowGroup,
-  Screen,
-  SuccessMark,
-  Text,
+  SuccessScreen,
   UnitRow,
   UnitStatusPill,
   VehicleStatusPill,
@@ -24,6 +17,7 @@ import {
 import { useLinks } from '@/hooks/useLinks';
 import { useFormat } from '@/i18n/wording';
 import type { ScreenProps } from '@/navigation/types';
+import { usePlatform } from '@/platform/environment';
 import { dotted } from '@/utils/dotted';
 import { choicesOf } from './form/jobValues';
 import { usePrintJobSlip } from './record/usePrintJobSlip';
@@ -38,66 +32,52 @@ export function JobCompletedScreen({
   const { job } = route.params;
   const printSlip = usePrintJobSlip(job);
   const units = [job.device, job.sim].filter(unit => unit !== null);
+  const { haptics } = usePlatform();
+  useEffect(() => {
+    haptics.play('completed');
+  }, [haptics]);
 
   return (
-    <Screen>
-      <GlowCap />
-      <Body>
-        <Hero card={<Outcome job={job} />} isUnderCap>
-          <Column align="center" gap="small">
-            <SuccessMark />
-            <Text
-              role="heading"
-              variant="figure"
-              color="onBrand"
-              align="center"
-            >
-              {t('jobs.completed', { context: job.type })}
-            </Text>
-            <Text variant="secondary" color="mutedOnBrand">
-              {dotted(
-                job.number,
-                job.completedAt && format.dayAndTime(job.completedAt),
-              )}
-            </Text>
-          </Column>
-        </Hero>
-        <RowGroup>
-          <RecordRow
-            icon={RECORD_ICONS.vehicle}
-            title={<Plate plate={job.plate} />}
-            subtitle={job.customerName}
-            trailing={<VehicleStatusPill status={job.vehicleStatus} />}
-            onPress={links.vehicle(job.vehicleId)}
-          />
-          {units.map(unit => (
-            <UnitRow
-              key={unit.id}
-              unit={unit}
-              trailing={<UnitStatusPill status={unit.status} />}
-              onPress={links.unit(unit)}
-            />
-          ))}
-        </RowGroup>
-        <Button
-          label={t('jobs.printSlip')}
-          icon={Printer}
-          look="outline"
-          onPress={printSlip}
+    <SuccessScreen
+      title={t('jobs.completed', { context: job.type })}
+      message={dotted(
+        job.number,
+        job.completedAt && format.dayAndTime(job.completedAt),
+      )}
+      card={<Outcome job={job} />}
+    >
+      <RowGroup>
+        <RecordRow
+          icon={RECORD_ICONS.vehicle}
+          title={<Plate plate={job.plate} />}
+          subtitle={job.customerName}
+          trailing={<VehicleStatusPill status={job.vehicleStatus} />}
+          onPress={links.vehicle(job.vehicleId)}
         />
-        {job.type === 'removal' && (
-          <Button
-            label={t('jobs.fitReplacement')}
-            icon={RECORD_ICONS.install}
-            look="outline"
-            onPress={() => navigation.replace('NewJob', choicesOf(job))}
+        {units.map(unit => (
+          <UnitRow
+            key={unit.id}
+            unit={unit}
+            trailing={<UnitStatusPill status={unit.status} />}
+            onPress={links.unit(unit)}
           />
-        )}
-      </Body>
-      <Footer>
-        <Button label={t('common.done')} grows onPress={navigation.goBack} />
-      </Footer>
-    </Screen>
+        ))}
+      </RowGroup>
+      <Button
+        label={t('jobs.printSlip')}
+        icon={Printer}
+        look="outline"
+        onPress={printSlip}
+      />
+      {job.type === 'removal' && (
+        <Button
+          label={t('jobs.fitReplacement')}
+          icon={RECORD_ICONS.install}
+          look="outline"
+          onPress={() => navigation.replace('NewJob', choicesOf(job))}
+        />
+      )}
+    </SuccessScreen>
   );
 }
 

@@ -53,10 +53,14 @@ export function JobListScreen({
   const whose = can('jobs.assign')
     ? (technician?.name ?? t('jobs.allTechnicians'))
     : t('jobs.myJobs');
+  const counts: Partial<Record<JobStatus, number>> = {
+    scheduled: jobs.data?.scheduledCount,
+    completed: jobs.data?.completedCount,
+  };
   const options = JOB_STATUSES.map(value => ({
     value,
     label: t(`jobStatus.${value}`),
-    count: value === 'scheduled' ? jobs.data?.scheduledCount : undefined,
+    count: counts[value],
   }));
 
   function sectionOf(job: Job): string {

@@ -32,8 +32,6 @@ export function ScannerScreen({
   const camera = useCamera();
   const paddingBottom = useBottomInset() + spacing.between;
   const [isTyping, setIsTyping] = useState(false);
-  const hasNoCamera =
-    camera.access === 'denied' || camera.access === 'unavailable';
   const judging = useJudging(verdict => {
     haptics.play(verdict ? 'refused' : 'accepted');
     // The purpose may have opened another screen itself, or the person may have left.
@@ -71,7 +69,7 @@ export function ScannerScreen({
         </View>
       </ScrollView>
       <View style={[styles.bottom, { paddingBottom }]}>
-        {isTyping || hasNoCamera ? (
+        {isTyping || camera.problem ? (
           <TypedCode
             autoFocus={isTyping}
             isBusy={judging.isBusy}

@@ -21,13 +21,13 @@ export function Viewfinder({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { cameraPermission } = usePlatform();
-  if (camera.access === 'denied' || camera.access === 'unavailable') {
+  if (camera.problem) {
     return (
       <Notice
         tone="accent"
         icon={CameraOff}
-        title={t(`scanning.${camera.access}Title`)}
-        detail={t(`scanning.${camera.access}Message`)}
+        title={t(`scanning.${camera.problem}Title`)}
+        detail={t(`scanning.${camera.problem}Message`)}
         actions={[
           {
             label: t('scanning.openSettings'),

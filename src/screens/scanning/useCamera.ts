@@ -5,6 +5,8 @@ import type { CameraAccess } from '@/platform/types';
 
 export interface Camera {
   access: CameraAccess | 'asking';
+  /** Why there will be no picture. */
+  problem: 'denied' | 'unavailable' | null;
   hasTorch: boolean;
   isTorchOn: boolean;
   toggleTorch(): void;
@@ -31,6 +33,7 @@ export function useCamera(): Camera {
 
   return {
     access,
+    problem: access === 'denied' || access === 'unavailable' ? access : null,
     hasTorch,
     isTorchOn,
     toggleTorch: () => setIsTorchOn(!isTorchOn),

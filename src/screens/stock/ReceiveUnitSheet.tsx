@@ -9,10 +9,13 @@ import { stockService } from '@/services/stock.service';
 import { ProductField } from './ProductField';
 import { AliasField, unitValues } from './UnitFields';
 
-interface Props {
+export interface UnknownUnit {
   kind: UnitKind;
   identifier: string;
   serial: string | null;
+}
+
+interface Props extends UnknownUnit {
   onReceived(unit: Unit): void;
   onClose(): void;
 }

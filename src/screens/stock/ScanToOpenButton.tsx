@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components';
 import { useStack } from '@/navigation/useStack';
 import { useOpenScanner } from '@/screens/scanning/scanPurpose';
-import { ReceiveUnitSheet } from './ReceiveUnitSheet';
-import { useAnyUnitJudge, type UnknownUnit } from './useAnyUnitJudge';
+import { ReceiveUnitSheet, type UnknownUnit } from './ReceiveUnitSheet';
+import { useAnyUnitJudge } from './useAnyUnitJudge';
 
 /** A header button that scans any unit and opens it, or offers to receive an unknown one. */
 export function ScanToOpenButton(): ReactElement {

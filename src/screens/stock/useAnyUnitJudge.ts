@@ -8,12 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useLookUp } from '@/screens/scanning/useLookUp';
 import { useVerdicts } from '@/screens/scanning/useVerdicts';
 import type { Verdict } from '@/screens/scanning/verdict';
-
-export interface UnknownUnit {
-  kind: UnitKind;
-  identifier: string;
-  serial: string | null;
-}
+import type { UnknownUnit } from './ReceiveUnitSheet';
 
 interface Outcomes {
   onFound(unit: Unit): void;

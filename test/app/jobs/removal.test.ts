@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { launchAs, startCompany, tap } from '../../support/app';
-import { bookRemoval } from '../../support/records';
+import { addCustomer, bookRemoval } from '../../support/records';
 import { GROUPED_IMEI, IMEI, scanDevice } from './openJob';
 
 async function openRemoval() {
@@ -8,7 +8,7 @@ async function openRemoval() {
   const removal = await bookRemoval(company);
   const phone = await launchAs(company, removal.technician);
   await tap(/Next job/);
-  return { ...removal, phone };
+  return { ...removal, company, phone };
 }
 
 async function completeRemoval() {
@@ -50,6 +50,18 @@ test('going on with another device marks the recorded one not recovered, and not
   });
 });
 
+test('the recorded device is recovered after all once it is scanned', async () => {
+  const { phone, device } = await openRemoval();
+  await scanDevice(phone, IMEI);
+  await tap('Go on with this one');
+
+  await scanDevice(phone, device.imei);
+
+  expect(
+    await screen.findByRole('radio', { name: 'Device: Good' }),
+  ).toBeChecked();
+});
+
 test('a part marked faulty is still marked after saving and reopening the job', async () => {
   await openRemoval();
   await tap('Device: Faulty');
@@ -73,4 +85,30 @@ test('Fit a replacement books an install for the same vehicle', async () => {
   expect((await technician.read('/jobs?status=scheduled')).items).toMatchObject(
     [{ type: 'install', vehicleId: vehicle.id }],
   );
+});
+
+test('a replacement for a deleted customer says whom to ask, before it is booked', async () => {
+  const { company, vehicle } = await openRemoval();
+  await completeRemoval();
+  await company.admin.delete(`/customers/${vehicle.customerId}`);
+
+  await tap('Fit a replacement');
+
+  await screen.findByText(/Rift Valley Dairies has been deleted/);
+  expect(screen.getByText('Ask the office to sort this out.')).toBeVisible();
+});
+
+test('a replacement in a vehicle that has been sold can be booked for the buyer', async () => {
+  const { company, vehicle } = await openRemoval();
+  await completeRemoval();
+  const buyer = await addCustomer(company, { name: 'Coast Cargo' });
+  await company.admin.save(`/vehicles/${vehicle.id}/move`, {
+    customerId: buyer.id,
+  });
+  await tap('Fit a replacement');
+
+  await tap('Book it for Coast Cargo');
+  await tap('Book job');
+
+  expect(await screen.findByText('JOB-0003 booked')).toBeVisible();
 });

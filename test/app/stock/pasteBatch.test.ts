@@ -137,3 +137,14 @@ test('retrying after a lost reply reports the units as received, not as known', 
 
   expect(await screen.findByText('1 device received')).toBeVisible();
 });
+
+test('a batch that turns out to be received already is put away with one tap', async () => {
+  const { company } = await startBatch();
+  await addDevice(company, { imei: IMEI });
+  await paste(IMEI);
+
+  await tap('Done');
+  await tap('Receive devices');
+
+  expect(await screen.findByText('What has arrived?')).toBeVisible();
+});

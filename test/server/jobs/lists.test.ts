@@ -83,6 +83,27 @@ test('a day filter follows the company’s midnight', async () => {
   ]);
 });
 
+test('a day’s completed jobs are those that Home counts, without the already fitted', async () => {
+  const company = await startCompany();
+  await fitTracker(company);
+  const { job, units } = await bookInstall(company);
+  await company.admin.save(`/jobs/${job.id}/complete`, {
+    ...units,
+    alreadyFitted: true,
+    renewalExpiry: '2027-03-15',
+  });
+
+  const page = await company.admin.read(
+    '/jobs?day=2027-01-07&status=completed',
+  );
+
+  const { jobsToday } = await company.admin.read('/home');
+  expect(page).toMatchObject({
+    items: [{ number: 'JOB-0001' }],
+    completedCount: jobsToday.completed,
+  });
+});
+
 test('paging neither skips nor repeats jobs that share a time', async () => {
   const company = await startCompany();
   await Promise.all(

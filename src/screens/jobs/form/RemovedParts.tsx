@@ -50,7 +50,7 @@ function RemovedPart({ form, unit }: Props & { unit: Unit }): ReactElement {
   function judge(codes: string[]): Verdict {
     const match = matchField(codes, kind);
     if (namesUnit(match, unit)) {
-      form.change({ [`${kind}Scanned`]: true });
+      confirm();
       return null;
     }
     switch (match.found) {
@@ -61,6 +61,15 @@ function RemovedPart({ form, unit }: Props & { unit: Unit }): ReactElement {
       case 'identifier':
         return askAboutOther(groupIdentifier(match.identifier));
     }
+  }
+
+  function confirm(): void {
+    const outcome = form.values[`${kind}Outcome`];
+    form.change({
+      [`${kind}Scanned`]: true,
+      // A part in the technician's hand has been recovered after all.
+      [`${kind}Outcome`]: outcome === 'lost' ? 'good' : outcome,
+    });
   }
 
   function askAboutOther(identifier: string): Verdict {

@@ -1,10 +1,10 @@
 import { whyNotFit } from '@installbay/domain/stock/availability';
-import { hasValidCheckDigit } from '@installbay/domain/stock/codes';
 import {
   groupIdentifier,
   identifierOf,
   productOf,
 } from '@installbay/domain/stock/labels';
+import { looksMistyped } from '@installbay/domain/stock/rules';
 import type { Unit, UnitKind } from '@installbay/domain/stock/types';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import X from 'lucide-react-native/icons/x';
@@ -48,7 +48,7 @@ export function PickedUnit({
 }: PickedProps): ReactElement {
   const { t } = useTranslation();
   const { explain } = useWording();
-  // A booked unit may have been marked faulty since.
+  // A unit from an old draft may have left the shelf since.
   const obstacle = whyNotFit(unit);
   return (
     <>
@@ -59,7 +59,7 @@ export function PickedUnit({
         control={<ClearButton kind={unit.kind} onPress={onClear} />}
       />
       <HoldWarning unit={unit} jobId={jobId} />
-      {unit.kind === 'device' && !hasValidCheckDigit(unit.imei) && (
+      {looksMistyped(identifierOf(unit)) && (
         <Notice tone="accent" title={t('scanning.checkDigit')} />
       )}
     </>
@@ -69,8 +69,6 @@ export function PickedUnit({
 interface UncheckedProps {
   kind: UnitKind;
   code: string;
-  /** True once the server has answered, with a refusal or a question. */
-  isAnswered: boolean;
   onCheck(): void;
   onClear(): void;
 }
@@ -78,7 +76,6 @@ interface UncheckedProps {
 export function UncheckedUnit({
   kind,
   code,
-  isAnswered,
   onCheck,
   onClear,
 }: UncheckedProps): ReactElement {
@@ -86,26 +83,21 @@ export function UncheckedUnit({
   const isOnline = useStoreState(state => state.connection.isOnline);
   const check = useEffectEvent(onCheck);
   useEffect(() => {
-    if (!isOnline || isAnswered) {
+    if (!isOnline) {
       return;
     }
     check();
     const timer = setInterval(() => check(), RECHECK_MILLISECONDS);
     return () => clearInterval(timer);
-  }, [isOnline, isAnswered]);
+  }, [isOnline]);
 
-  const card = {
-    title: groupIdentifier(code),
-    control: <ClearButton kind={kind} onPress={onClear} />,
-  };
-  return isAnswered ? (
-    <Notice tone="neutral" {...card} />
-  ) : (
+  return (
     <Notice
       tone="accent"
       icon={CloudOff}
+      title={groupIdentifier(code)}
       detail={t('scanning.notChecked')}
-      {...card}
+      control={<ClearButton kind={kind} onPress={onClear} />}
     />
   );
 }

@@ -14,19 +14,25 @@ import { useSession } from '@/hooks/useSession';
 import { TechnicianChoices } from '../TechnicianChoices';
 import type { JobValues } from './jobValues';
 
-export function VisitSection({
-  form,
-}: {
+interface Props {
   form: Form<JobValues>;
-}): ReactElement {
+  /** Keeps the notes in sight under a removal's two tall cards. */
+  startsWithNotes?: boolean;
+}
+
+export function VisitSection({ form, startsWithNotes }: Props): ReactElement {
   const { t } = useTranslation();
   const { can } = useSession();
   const day = useDates().dayOf(form.values.scheduledAt);
   const technician = form.field('technician');
+  const notes = (
+    <TextField label={t('jobs.notes')} multiline {...form.field('notes')} />
+  );
   return (
     <>
       <SectionTitle title={t('jobs.visitSection')} />
       <Card>
+        {startsWithNotes && notes}
         <Pair>
           <ChoiceField
             label={t('jobs.technician')}
@@ -39,7 +45,7 @@ export function VisitSection({
           />
           <MomentField label={t('jobs.date')} {...form.field('scheduledAt')} />
         </Pair>
-        <TextField label={t('jobs.notes')} multiline {...form.field('notes')} />
+        {!startsWithNotes && notes}
       </Card>
     </>
   );

@@ -1,5 +1,5 @@
 import type { Day, Instant } from '@installbay/domain/days';
-import type { Completion } from '@installbay/domain/jobs/schemas';
+import type { Completion, JobEdit } from '@installbay/domain/jobs/schemas';
 import type {
   JobDetail,
   JobType,
@@ -51,6 +51,20 @@ export const BLANK_JOB: Omit<JobValues, 'scheduledAt'> = {
   simScanned: false,
 };
 
+/** Only completing sends these, so saving must leave them in the draft. */
+export const COMPLETION_FIELDS: (keyof JobValues)[] = [
+  'alreadyFitted',
+  'renewalExpiry',
+  'deviceOutcome',
+  'simOutcome',
+  'deviceScanned',
+  'simScanned',
+];
+
+export function draftNameOf(job: JobDetail): string {
+  return `job/${job.id}`;
+}
+
 /** Who and what a job is for, as the form's pickers hold them. */
 export function choicesOf(
   job: JobDetail,
@@ -79,6 +93,10 @@ export function pickedUnit(entry: UnitEntry): Unit | null {
   return entry.state === 'picked' ? entry.unit : null;
 }
 
+function pickedId(entry: UnitEntry): string | null {
+  return pickedUnit(entry)?.id ?? null;
+}
+
 export function toBooking(values: JobValues): object {
   return {
     type: values.type,
@@ -86,23 +104,45 @@ export function toBooking(values: JobValues): object {
     vehicleId: values.vehicle?.id,
     technicianId: values.technician?.id,
     scheduledAt: values.scheduledAt,
-    deviceId: pickedUnit(values.device)?.id,
-    simId: pickedUnit(values.sim)?.id,
+    deviceId: pickedId(values.device),
+    simId: pickedId(values.sim),
     notes: values.notes,
   };
 }
 
-export function toCompletion(values: JobValues): Completion {
-  const { notes, scheduledAt, deviceOutcome, simOutcome, alreadyFitted } =
-    values;
-  const visit = { notes, scheduledAt, technicianId: values.technician?.id };
+/** Only what this person changed is sent: the rest of their form may be out of date. */
+function changedVisit({
+  notes,
+  scheduledAt,
+  technician,
+}: Partial<JobValues>): Pick<
+  JobEdit,
+  'notes' | 'scheduledAt' | 'technicianId'
+> {
+  return { notes, scheduledAt, technicianId: technician?.id };
+}
+
+export function toEdit(changes: Partial<JobValues>): JobEdit {
+  return {
+    ...changedVisit(changes),
+    deviceId: changes.device && pickedId(changes.device),
+    simId: changes.sim && pickedId(changes.sim),
+  };
+}
+
+export function toCompletion(
+  values: JobValues,
+  changes: Partial<JobValues>,
+): Completion {
+  const { deviceOutcome, simOutcome, alreadyFitted } = values;
+  const visit = changedVisit(changes);
   if (values.type === 'removal') {
     return { ...visit, deviceOutcome, simOutcome };
   }
   return {
     ...visit,
-    deviceId: pickedUnit(values.device)?.id,
-    simId: pickedUnit(values.sim)?.id,
+    deviceId: pickedId(values.device),
+    simId: pickedId(values.sim),
     alreadyFitted,
     renewalExpiry: alreadyFitted ? values.renewalExpiry : undefined,
   };

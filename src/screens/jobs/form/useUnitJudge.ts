@@ -5,20 +5,18 @@ import {
   type FieldMatch,
 } from '@installbay/domain/stock/matchField';
 import type { Unit, UnitKind } from '@installbay/domain/stock/types';
-import { useLookUp } from '@/screens/scanning/useLookUp';
+import type { LookUpResult } from '@/screens/scanning/useLookUp';
 import { useVerdicts } from '@/screens/scanning/useVerdicts';
 import type { Verdict } from '@/screens/scanning/verdict';
+import type { UnknownUnit } from '@/screens/stock/ReceiveUnitSheet';
 import type { Failure } from '@/services/failure';
 import type { UnitEntry } from './jobValues';
-
-export interface UnknownUnit {
-  identifier: string;
-  serial: string | null;
-}
 
 interface Field {
   kind: UnitKind;
   jobId: string | null;
+  /** Answers null if the field has taken something else since it was asked. */
+  lookUp(code: string): Promise<LookUpResult | null>;
   onEntry(entry: UnitEntry): void;
   onCompanion(identifier: string): void;
   onReceive(unknown: UnknownUnit): void;
@@ -30,11 +28,11 @@ type Found<Kind> = Extract<FieldMatch, { found: Kind }>;
 export function useUnitJudge({
   kind,
   jobId,
+  lookUp,
   onEntry,
   onCompanion,
   onReceive,
 }: Field): (codes: string[]) => Promise<Verdict> {
-  const lookUp = useLookUp();
   const verdicts = useVerdicts();
 
   async function judge(codes: string[]): Promise<Verdict> {
@@ -57,7 +55,10 @@ export function useUnitJudge({
     if (companion) {
       onCompanion(companion);
     }
-    const result = await lookUp(identifier, kind);
+    const result = await lookUp(identifier);
+    if (!result) {
+      return null;
+    }
     if ('failure' in result) {
       return keepUnchecked(identifier, result.failure);
     }
@@ -65,7 +66,7 @@ export function useUnitJudge({
     return unit
       ? take(unit)
       : verdicts.notInStock(identifier, () =>
-          onReceive({ identifier, serial }),
+          onReceive({ kind, identifier, serial }),
         );
   }
 
@@ -74,7 +75,10 @@ export function useUnitJudge({
     look,
   }: Found<'none'>): Promise<Verdict> {
     for (const alias of possibleAliases) {
-      const result = await lookUp(alias, kind);
+      const result = await lookUp(alias);
+      if (!result) {
+        return null;
+      }
       if ('failure' in result) {
         // A shop barcode is on every box, and is hardly ever a serial as well.
         return look === 'productBarcode'

@@ -25,6 +25,7 @@ import { choicesOf } from '../form/jobValues';
 import { JobParties } from '../JobParties';
 import { JobMoves, VisitFacts } from './RecordSections';
 import { UndoSheet } from './UndoSheet';
+import { useLeftoverDraft } from './useLeftoverDraft';
 import { usePrintJobSlip } from './usePrintJobSlip';
 
 interface Props {
@@ -41,6 +42,7 @@ export function JobRecord({ job, read }: Props): ReactElement {
   const printSlip = usePrintJobSlip(job);
   const { can } = useSession();
   const [isUndoing, setIsUndoing] = useState(false);
+  useLeftoverDraft(job);
   const undo = job.status === 'completed' &&
     can('staff.admin') && {
       label: t('jobs.undo.action'),

@@ -3,22 +3,15 @@ import {
   withoutLine,
   type BatchLine,
 } from '@installbay/domain/stock/batch';
-import PackagePlus from 'lucide-react-native/icons/package-plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Footer,
-  Header,
-  Notice,
-  SaveProblem,
-  Screen,
-} from '@/components';
+import { Header, Notice, Screen } from '@/components';
 import { TorchButton } from '@/screens/scanning/TorchButton';
 import { useCamera } from '@/screens/scanning/useCamera';
 import { Viewfinder } from '@/screens/scanning/Viewfinder';
 import { BatchCamera } from './BatchCamera';
 import { BatchEntry } from './BatchEntry';
+import { BatchFooter } from './BatchFooter';
 import { BatchList } from './BatchList';
 import { BatchMenu, type BatchMenuProps } from './BatchMenu';
 import { LineSheet } from './LineSheet';
@@ -37,7 +30,6 @@ export function BatchStep({
   const check = useBatchCheck(lines, input.warnOfKnown);
   const save = useBatchSave(batch, check);
   const [edited, setEdited] = useState<BatchLine | null>(null);
-  const hasCamera = ['asking', 'granted'].includes(camera.access);
   return (
     <Screen>
       <Header
@@ -51,7 +43,7 @@ export function BatchStep({
           </>
         }
       />
-      {hasCamera && (
+      {!camera.problem && (
         <BatchCamera
           camera={camera}
           isPaused={edited !== null || save.isSaving}
@@ -65,7 +57,7 @@ export function BatchStep({
         isFrozen={save.isSaving}
         header={
           <>
-            {!hasCamera && <Viewfinder camera={camera} />}
+            {camera.problem && <Viewfinder camera={camera} />}
             <BatchEntry kind={kind} onAdd={input.addText} />
             {input.notice && <Notice {...input.notice} />}
           </>
@@ -75,27 +67,7 @@ export function BatchStep({
           batch.change({ lines: withoutLine(batch.latestLines(), line) })
         }
       />
-      <Footer
-        notice={
-          <SaveProblem
-            failure={save.failure ?? check.failure}
-            onRetry={save.failure ? save.submit : check.checkAgain}
-          />
-        }
-      >
-        <Button
-          label={
-            save.count > 0
-              ? t('stock.batch.submit', { context: kind, count: save.count })
-              : t('stock.batch.nothingYet')
-          }
-          icon={PackagePlus}
-          grows
-          isBusy={save.isSaving}
-          isDisabled={save.count === 0}
-          onPress={save.submit}
-        />
-      </Footer>
+      <BatchFooter batch={batch} check={check} save={save} />
       {edited && (
         <LineSheet
           kind={kind}

@@ -9,10 +9,12 @@ import { stockService } from '@/services/stock.service';
 import type { BatchDraft } from './useBatch';
 import type { BatchCheck } from './useBatchCheck';
 
-interface BatchSave extends SaveProgress {
+export interface BatchSave extends SaveProgress {
   /** How many units will be sent. */
   count: number;
   submit(): void;
+  /** Drops the batch and leaves the screen. */
+  close(): void;
 }
 
 export function useBatchSave(batch: BatchDraft, check: BatchCheck): BatchSave {
@@ -27,11 +29,15 @@ export function useBatchSave(batch: BatchDraft, check: BatchCheck): BatchSave {
     onRefused: check.checkAgain,
   });
 
+  function close(): void {
+    batch.drop();
+    stack.goBack();
+  }
+
   function finish({ receivedCount, skipped }: BatchReceipt): void {
     toast(t('stock.batch.done', { context: kind, count: receivedCount }));
     if (skipped.length === 0) {
-      batch.drop();
-      stack.goBack();
+      close();
       return;
     }
     // These were sent as new, so they stay up to say where they are.
@@ -43,6 +49,7 @@ export function useBatchSave(batch: BatchDraft, check: BatchCheck): BatchSave {
   return {
     count: units.length,
     submit: () => run({ kind, product, units }),
+    close,
     isSaving,
     failure,
   };

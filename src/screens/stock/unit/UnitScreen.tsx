@@ -125,8 +125,8 @@ function MovementEntry({ movement }: { movement: Movement }): ReactElement {
       {...lookOf(movement)}
       details={[
         nameMoment(movement.createdAt),
-        movement.staffName,
         job?.number,
+        movement.staffName,
       ]}
       note={movement.note}
       onPress={job ? links.job(job) : undefined}
