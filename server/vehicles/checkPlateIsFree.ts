@@ -11,10 +11,13 @@ export async function checkPlateIsFree(
   vehicleId: string | null,
 ): Promise<void> {
   const holder = await selectVehicles(context)
+    .select('vehicles.ownerDeleted')
     .where('vehicles.plateKey', '=', codeKey(plate))
     .executeTakeFirst();
   if (holder && holder.id !== vehicleId) {
+    // No search shows a deleted customer's vehicle, so that refusal says where it is.
+    const code = holder.ownerDeleted ? 'plateTakenByDeleted' : 'plateTaken';
     const values = { plate: holder.plate, customer: holder.customerName };
-    throw conflict(refusal('plateTaken', values), 'plate');
+    throw conflict(refusal(code, values), 'plate');
   }
 }

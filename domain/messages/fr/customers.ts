@@ -5,6 +5,8 @@ export const customerRefusals: Translation<typeof en.customerRefusals> = {
   customerDeleted:
     'Le client {{customer}} a été supprimé. Restaurez-le d’abord.',
   plateTaken: 'La plaque {{plate}} est déjà enregistrée pour {{customer}}',
+  plateTakenByDeleted:
+    'La plaque {{plate}} est enregistrée pour {{customer}}, un client supprimé. Ouvrez-le dans Supprimés pour le restaurer ou transférer le véhicule.',
   vehicleMoveBlocked:
     'La mission {{job}} est prévue pour {{plate}}. Terminez-la ou annulez-la avant de transférer le véhicule.',
   vehicleHasHistory:

@@ -34,6 +34,22 @@ test('a plate that differs only in case, spaces or hyphens is refused, naming it
   });
 });
 
+test("a deleted customer's plate is refused, saying where to find the vehicle", async () => {
+  const company = await startCompany();
+  const { plate, customerId: sellerId } = await addVehicle(company);
+  const buyer = await addCustomer(company, { name: 'Amani' });
+  await company.admin.delete(`/customers/${sellerId}`);
+
+  const reply = await company.admin.post('/vehicles', {
+    customerId: buyer.id,
+    plate,
+  });
+
+  expect(reply.body.fields.plate).toContain(
+    'Rift Valley Dairies, a deleted customer',
+  );
+});
+
 test('a deleted customer cannot be given a new vehicle', async () => {
   const company = await startCompany();
   const { id: customerId } = await addDeletedCustomer(company);
