@@ -24,6 +24,8 @@ export const customers = {
   wasRestored: '{{name}} restored',
   form: {
     newTitle: 'New customer',
+    contact: 'Contact',
+    moreDetails: 'More details',
     name: 'Name',
     phone: 'Phone',
     email: 'Email (optional)',

@@ -16,7 +16,6 @@ export const renewals = {
     due: 'A vehicle shows here from 30 days before its expiry.',
     overdue: 'A vehicle shows here once its expiry has passed.',
   },
-  addVehicle: 'Add vehicle',
 
   daysLate_one: '{{count, number}} day late',
   daysLate_other: '{{count, number}} days late',
@@ -50,7 +49,6 @@ export const renewals = {
       detail: 'It needs one before it can take a renewal payment.',
     },
   },
-  bookInstall: 'Book install',
   openCustomer: 'Open customer',
   setFee: 'Set the fee',
 
@@ -70,6 +68,8 @@ export const renewals = {
   noFollowUp: 'No follow-up yet',
   noFollowUpMessage:
     'Note each call, so that whoever calls next knows what was said.',
+  thisCallTitle: 'This call',
+  nextCallTitle: 'Next call',
   outcome: 'Outcome',
   note: 'Note',
   nextDate: 'Next date',

@@ -6,7 +6,6 @@ export const vehicles = {
   add: 'Add vehicle',
   edit: 'Edit vehicle',
   wasSaved: '{{plate}} saved',
-  renewalState: { due: 'Due', overdue: 'Overdue' },
   form: {
     newTitle: 'New vehicle',
     plate: 'Number plate',
@@ -16,13 +15,10 @@ export const vehicles = {
     expiry: 'Current expiry (optional)',
     expiryHint:
       'Only for a vehicle that already has a tracker. Otherwise its install sets the date.',
+    expiryElsewhere: 'To change the expiry, open the vehicle’s renewal.',
     save: 'Save vehicle',
   },
   page: {
-    renewalDate: 'Renewal date',
-    fee: 'Yearly fee',
-    notSet: 'Not set',
-    renewal: 'Renewal',
     renewalHint: 'Payments and follow-ups',
     tracker: 'Tracker',
     trackerFitted: 'A tracker is fitted',

@@ -9,10 +9,6 @@ export const vehicles: Translation<typeof en.vehicles> = {
   add: 'Agregar vehículo',
   edit: 'Editar vehículo',
   wasSaved: '{{plate}} guardado',
-  renewalState: {
-    due: 'Por vencer',
-    overdue: 'Vencido',
-  },
   form: {
     newTitle: 'Nuevo vehículo',
     plate: 'Placa',
@@ -22,13 +18,11 @@ export const vehicles: Translation<typeof en.vehicles> = {
     expiry: 'Vencimiento actual (opcional)',
     expiryHint:
       'Solo para un vehículo que ya tiene rastreador. Si no, la instalación define la fecha.',
+    expiryElsewhere:
+      'Para cambiar el vencimiento, abre la renovación del vehículo.',
     save: 'Guardar vehículo',
   },
   page: {
-    renewalDate: 'Renovación',
-    fee: 'Tarifa anual',
-    notSet: 'Sin definir',
-    renewal: 'Renovación',
     renewalHint: 'Pagos y seguimientos',
     tracker: 'Rastreador',
     trackerFitted: 'Tiene rastreador instalado',

@@ -14,7 +14,7 @@ export const customers: Translation<typeof en.customers> = {
   owes: 'Doit {{balance, money}}',
   searchHint: 'Nom ou téléphone',
   current: 'Actuels',
-  deleted: 'Supprimé',
+  deleted: 'Supprimés',
   emptyTitle: 'Pas encore de client',
   emptyMessage:
     'Ajoutez les particuliers et les entreprises dont vous équipez les véhicules.',
@@ -30,6 +30,8 @@ export const customers: Translation<typeof en.customers> = {
   wasRestored: 'Client {{name}} restauré',
   form: {
     newTitle: 'Nouveau client',
+    contact: 'Contact',
+    moreDetails: 'Autres coordonnées',
     name: 'Nom',
     phone: 'Téléphone',
     email: 'E-mail (facultatif)',

@@ -9,10 +9,6 @@ export const vehicles: Translation<typeof en.vehicles> = {
   add: 'Ajouter un véhicule',
   edit: 'Modifier le véhicule',
   wasSaved: '{{plate}} enregistré',
-  renewalState: {
-    due: 'À échoir',
-    overdue: 'En retard',
-  },
   form: {
     newTitle: 'Nouveau véhicule',
     plate: 'Plaque d’immatriculation',
@@ -22,13 +18,11 @@ export const vehicles: Translation<typeof en.vehicles> = {
     expiry: 'Échéance actuelle (facultatif)',
     expiryHint:
       'Seulement si le véhicule a déjà un traceur. Sinon, la pose fixe la date.',
+    expiryElsewhere:
+      'Pour modifier l’échéance, ouvrez le renouvellement du véhicule.',
     save: 'Enregistrer le véhicule',
   },
   page: {
-    renewalDate: 'Échéance',
-    fee: 'Tarif annuel',
-    notSet: 'À définir',
-    renewal: 'Renouvellement',
     renewalHint: 'Paiements et relances',
     tracker: 'Traceur',
     trackerFitted: 'Un traceur est posé',

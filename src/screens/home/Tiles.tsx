@@ -25,7 +25,7 @@ export function RenewalTiles({
         tone="accent"
         label={t('renewals.state.due')}
         value={format.number(due.count)}
-        caption={t('home.dueCaption')}
+        caption={t('home.dueCaption', { count: due.count })}
         onPress={() => stack.push('RenewalList', { state: 'due' })}
       />
       <FigureTile
@@ -33,7 +33,7 @@ export function RenewalTiles({
         tone={overdue.count > 0 ? 'danger' : 'neutral'}
         label={t('renewals.state.overdue')}
         value={format.number(overdue.count)}
-        caption={t('home.overdueCaption')}
+        caption={t('home.overdueCaption', { count: overdue.count })}
         onPress={() => stack.push('RenewalList', { state: 'overdue' })}
       />
     </Row>
@@ -64,7 +64,7 @@ export function WorkTiles({
           icon={Package}
           label={t('home.lowStock')}
           value={format.number(stock.low.length)}
-          caption={t('home.lowStockCaption')}
+          caption={t('home.lowStockCaption', { count: stock.low.length })}
           onPress={() => stack.push('StockLevels', { onlyLow: true })}
         />
       )}

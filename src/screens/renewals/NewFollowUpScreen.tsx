@@ -14,11 +14,12 @@ import {
   DayField,
   FormScreen,
   Labelled,
+  SectionTitle,
   Segments,
   TextField,
 } from '@/components';
 import { useDates } from '@/hooks/useDates';
-import { useForm } from '@/hooks/useForm';
+import { useForm, type FieldBinding } from '@/hooks/useForm';
 import { useToast } from '@/hooks/useToast';
 import type { ScreenProps } from '@/navigation/types';
 import { renewalsService } from '@/services/renewals.service';
@@ -59,10 +60,6 @@ export function NewFollowUpScreen({
     value,
     label: t(`followUpOutcome.${value}`),
   }));
-  const usualDates = USUAL_WAITS_IN_DAYS.map(count => ({
-    value: addDays(today, count),
-    label: count === 1 ? t('common.tomorrow') : t('renewals.inDays', { count }),
-  }));
 
   return (
     <FormScreen
@@ -71,6 +68,7 @@ export function NewFollowUpScreen({
       subtitle={dotted(plate, customerName)}
       submit={{ label: t('renewals.saveFollowUp'), icon: CircleCheck }}
     >
+      <SectionTitle title={t('renewals.thisCallTitle')} />
       <Card>
         <Labelled label={t('renewals.outcome')} error={form.errors.outcome}>
           <Segments options={outcomes} {...form.field('outcome')} />
@@ -81,19 +79,28 @@ export function NewFollowUpScreen({
           {...form.field('note')}
         />
       </Card>
-      <Card>
-        <DayField
-          label={t('renewals.nextDate')}
-          hint={t('renewals.nextDateHint')}
-          isOptional
-          {...form.field('nextDate')}
-        />
-        <Segments
-          of={t('renewals.nextDate')}
-          options={usualDates}
-          {...form.field('nextDate')}
-        />
-      </Card>
+      <SectionTitle title={t('renewals.nextCallTitle')} />
+      <NextDateCard {...form.field('nextDate')} />
     </FormScreen>
+  );
+}
+
+function NextDateCard(field: FieldBinding<Day>): ReactElement {
+  const { t } = useTranslation();
+  const { today } = useDates();
+  const usualDates = USUAL_WAITS_IN_DAYS.map(count => ({
+    value: addDays(today, count),
+    label: count === 1 ? t('common.tomorrow') : t('renewals.inDays', { count }),
+  }));
+  return (
+    <Card>
+      <Segments of={t('renewals.nextDate')} options={usualDates} {...field} />
+      <DayField
+        label={t('renewals.nextDate')}
+        hint={t('renewals.nextDateHint')}
+        isOptional
+        {...field}
+      />
+    </Card>
   );
 }

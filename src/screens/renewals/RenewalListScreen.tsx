@@ -67,7 +67,7 @@ export function RenewalListScreen({
           title: t(`renewals.empty.${state}`),
           message: t(`renewals.emptyMessage.${state}`),
           action: can('customers.write') && {
-            label: t('renewals.addVehicle'),
+            label: t('vehicles.add'),
             onPress: () => stack.push('NewVehicle'),
           },
         }}

@@ -4,7 +4,7 @@ import type { Instant } from '@installbay/domain/days';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, FormScreen, PendingScreen } from '@/components';
+import { FormScreen, PendingScreen } from '@/components';
 import { useForm } from '@/hooks/useForm';
 import { useRead } from '@/hooks/useRead';
 import { useToast } from '@/hooks/useToast';
@@ -54,9 +54,7 @@ function EditCustomerForm({ customer, savedAt }: Props): ReactElement {
       savedAt={savedAt}
       submit={{ label: t('customers.form.save'), icon: CircleCheck }}
     >
-      <Card>
-        <CustomerFields form={form} editedId={id} />
-      </Card>
+      <CustomerFields form={form} editedId={id} />
     </FormScreen>
   );
 }

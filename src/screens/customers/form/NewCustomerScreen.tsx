@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, FormScreen } from '@/components';
+import { FormScreen } from '@/components';
 import type { ScreenProps } from '@/navigation/types';
 import { CustomerFields } from './CustomerFields';
 import { useNewCustomerForm } from './useNewCustomerForm';
@@ -19,9 +19,7 @@ export function NewCustomerScreen({
       title={t('customers.form.newTitle')}
       submit={{ label: t('customers.form.save'), icon: CircleCheck }}
     >
-      <Card>
-        <CustomerFields form={form} />
-      </Card>
+      <CustomerFields form={form} />
     </FormScreen>
   );
 }

@@ -5,7 +5,7 @@ import type { Vehicle } from '@installbay/domain/vehicles/types';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, FormScreen, PendingScreen } from '@/components';
+import { FormScreen, PendingScreen } from '@/components';
 import { useForm } from '@/hooks/useForm';
 import { useRead } from '@/hooks/useRead';
 import { useToast } from '@/hooks/useToast';
@@ -66,9 +66,7 @@ function EditVehicleForm({ vehicle, savedAt }: Props): ReactElement {
       savedAt={savedAt}
       submit={{ label: t('vehicles.form.save'), icon: CircleCheck }}
     >
-      <Card>
-        <VehicleFields field={form.field} />
-      </Card>
+      <VehicleFields field={form.field} />
     </FormScreen>
   );
 }

@@ -1,9 +1,8 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, FormScreen } from '@/components';
+import { FormScreen } from '@/components';
 import type { ScreenProps } from '@/navigation/types';
-import { CustomerField } from '@/screens/customers/CustomerField';
 import { useNewVehicleForm } from './useNewVehicleForm';
 import { VehicleFields } from './VehicleFields';
 
@@ -24,13 +23,11 @@ export function NewVehicleScreen({
       subtitle={customer?.name}
       submit={{ label: t('vehicles.form.save'), icon: CircleCheck }}
     >
-      <Card>
-        {!customer && <CustomerField {...form.field('customer')} />}
-        <VehicleFields
-          field={form.field}
-          expiry={form.field('renewalExpiry')}
-        />
-      </Card>
+      <VehicleFields
+        field={form.field}
+        owner={customer ? undefined : form.field('customer')}
+        expiry={form.field('renewalExpiry')}
+      />
     </FormScreen>
   );
 }

@@ -2,7 +2,6 @@ import type { Vehicle } from '@installbay/domain/vehicles/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, type Choice } from '@/components';
-import { CustomerField } from '@/screens/customers/CustomerField';
 import { useNewVehicleForm } from './useNewVehicleForm';
 import { VehicleFields } from './VehicleFields';
 
@@ -33,12 +32,16 @@ export function NewVehicleSheet({
   return (
     <ConfirmSheet
       title={t('vehicles.form.newTitle')}
+      message={customer?.name}
       confirm={{ label: t('vehicles.form.save'), onPress: form.submit }}
       save={form}
       onClose={onClose}
     >
-      <CustomerField isFixed={customer !== null} {...form.field('customer')} />
-      <VehicleFields field={form.field} expiry={form.field('renewalExpiry')} />
+      <VehicleFields
+        field={form.field}
+        owner={customer ? undefined : form.field('customer')}
+        expiry={form.field('renewalExpiry')}
+      />
     </ConfirmSheet>
   );
 }
