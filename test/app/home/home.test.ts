@@ -1,6 +1,13 @@
 import { screen, within } from '@testing-library/react-native';
-import { launchAs, startCompany, tap } from '../../support/app';
+import {
+  fill,
+  launchApp,
+  launchAs,
+  startCompany,
+  tap,
+} from '../../support/app';
 import { addInvoice, payInvoice } from '../../support/billing';
+import { holdReply, tapAndGoOn } from '../../support/holdReply';
 import { addStaffWith } from '../../support/home';
 import { addDevice, bookInstall } from '../../support/records';
 import { addVehicleExpiringIn } from '../../support/renewals';
@@ -8,6 +15,20 @@ import { addVehicleExpiringIn } from '../../support/renewals';
 async function findTile(label, figure) {
   const tile = await screen.findByRole('button', { name: label });
   return within(tile).getByText(figure);
+}
+
+/** Reaches Home with nothing saved on the phone to fall back on. */
+async function signInAsServerFails(company) {
+  await launchApp(company);
+  await fill('Company code', company.settings.code);
+  await tap('Continue');
+  await fill('Email', company.admin.staff.email);
+  await fill('Password', company.admin.password);
+  const signIn = holdReply('/auth/login');
+  await tapAndGoOn('Sign in');
+  await signIn.held;
+  await company.setFault('refuse');
+  await signIn.letThrough();
 }
 
 test.each([
@@ -134,8 +155,7 @@ test('Home keeps its figures when the signal goes', async () => {
 
 test('a Home that could not load comes back with Retry', async () => {
   const company = await startCompany();
-  await company.setFault('refuse');
-  await launchAs(company, company.admin);
+  await signInAsServerFails(company);
   await screen.findByText('Retry');
   await company.setFault('none');
 
