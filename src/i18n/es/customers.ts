@@ -63,7 +63,7 @@ export const customers: Translation<typeof en.customers> = {
   deleting: {
     title: '¿Eliminar a {{name}}?',
     forGood: 'No tiene historial, así que se eliminará para siempre.',
-    kept: 'Saldrá de las listas y de las renovaciones. Su historial se conserva y puedes restaurarlo con el filtro Eliminado.',
+    kept: 'Saldrá de las listas y de las renovaciones. Su historial se conserva y puedes restaurarlo con el filtro Eliminados.',
     owes: 'Debe {{balance, money}}',
     owesDetail: 'La deuda sigue por cobrar.',
     owesNothing: 'No debe nada',

@@ -68,7 +68,7 @@ export const customers: Translation<typeof en.customers> = {
     title: 'Supprimer {{name}} ?',
     forGood:
       'Ce client n’a pas d’historique : il sera supprimé définitivement.',
-    kept: 'Ce client quittera les listes et les échéances. Son historique est conservé, et le filtre Supprimé permet de le restaurer.',
+    kept: 'Ce client quittera les listes et les échéances. Son historique est conservé, et le filtre Supprimés permet de le restaurer.',
     owes: 'Ce client doit {{balance, money}}',
     owesDetail: 'La dette reste dans les créances.',
     owesNothing: 'Ce client ne doit rien',

@@ -36,6 +36,8 @@ export function HeadlineCard({
           <Text variant="label">{label}</Text>
           <Text
             variant={value.length > LONGEST_LARGE_VALUE ? 'title' : 'figure'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
           >
             {value}
           </Text>

@@ -12,14 +12,14 @@ import PhoneCall from 'lucide-react-native/icons/phone-call';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Column, Glyph, Plate, Row, Text } from '@/components';
+import { Card, Column, Glyph, Row, Text } from '@/components';
 import { useDates } from '@/hooks/useDates';
 import { useLinks } from '@/hooks/useLinks';
 import { useSession } from '@/hooks/useSession';
 import { useFormat } from '@/i18n/wording';
 import { colors, corners, spacing } from '@/theme';
 import { dotted } from '@/utils/dotted';
-import { RenewalPill } from './RenewalPill';
+import { PlateAndPill } from './PlateAndPill';
 
 export function RenewalCard({ renewal }: { renewal: Renewal }): ReactElement {
   const { t } = useTranslation();
@@ -34,16 +34,13 @@ export function RenewalCard({ renewal }: { renewal: Renewal }): ReactElement {
   return (
     <Card onPress={links.renewal(renewal.id)} style={needsCall && styles.edged}>
       <Column gap="tight">
-        <Row>
+        <PlateAndPill renewal={renewal} />
+        <Row gap="small" align="flex-start">
           <Column grows>
-            <Plate plate={renewal.plate} />
+            <Text variant="strong" numberOfLines={2}>
+              {renewal.customerName}
+            </Text>
           </Column>
-          <RenewalPill renewal={renewal} />
-        </Row>
-        <Row align="flex-start">
-          <Text variant="strong" numberOfLines={2} style={styles.words}>
-            {renewal.customerName}
-          </Text>
           <Text variant="heading">
             {hasFee(renewal)
               ? format.money(renewal.renewalFee)

@@ -7,9 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { TimelineEntry } from '@/components';
 import { useDates } from '@/hooks/useDates';
 import { useLinks, type Link, type Links } from '@/hooks/useLinks';
+import { unbroken } from '@/utils/unbroken';
 import { describeItem } from './describeItem';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 interface Props {
   item: TimelineItem;
@@ -20,8 +19,7 @@ export function HistoryEntry({ item, subject }: Props): ReactElement {
   const { t } = useTranslation();
   const links = useLinks();
   const { today, dayOf, nameDay, nameMoment } = useDates();
-  // A plate is never split between two lines.
-  const plate = item.plate && item.plate.replace(/ /g, NO_BREAK_SPACE);
+  const plate = item.plate && unbroken(item.plate);
   const { details = [item.staffName], ...description } = describeItem(
     { ...item, plate },
     t,

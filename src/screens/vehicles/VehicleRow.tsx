@@ -1,10 +1,12 @@
 import { makeAndModel } from '@installbay/domain/vehicles/labels';
 import type { Vehicle } from '@installbay/domain/vehicles/types';
 import type { ReactElement } from 'react';
-import { Plate, RECORD_ICONS, RecordRow, Text } from '@/components';
+import { RECORD_ICONS, RecordRow } from '@/components';
 import { useLinks } from '@/hooks/useLinks';
 import { useFormat } from '@/i18n/wording';
-import { RenewalPill } from '@/screens/renewals/RenewalPill';
+import { PlateAndPill } from '@/screens/renewals/PlateAndPill';
+import { dotted } from '@/utils/dotted';
+import { unbroken } from '@/utils/unbroken';
 
 interface Props {
   vehicle: Vehicle;
@@ -15,19 +17,18 @@ interface Props {
 export function VehicleRow({ vehicle, namesCustomer }: Props): ReactElement {
   const format = useFormat();
   const { status, renewalExpiry } = vehicle;
+  const expiry =
+    status === 'active' && renewalExpiry
+      ? unbroken(format.day(renewalExpiry))
+      : null;
   return (
     <RecordRow
       icon={RECORD_ICONS.vehicle}
-      title={<Plate plate={vehicle.plate} />}
-      subtitle={namesCustomer ? vehicle.customerName : makeAndModel(vehicle)}
-      trailing={
-        <>
-          <RenewalPill renewal={vehicle} />
-          {status === 'active' && renewalExpiry && (
-            <Text variant="secondary">{format.day(renewalExpiry)}</Text>
-          )}
-        </>
-      }
+      title={<PlateAndPill renewal={vehicle} />}
+      subtitle={dotted(
+        namesCustomer ? vehicle.customerName : makeAndModel(vehicle),
+        expiry,
+      )}
       onPress={useLinks().vehicle(vehicle.id)}
     />
   );

@@ -1,7 +1,7 @@
 import type { VehicleDetail } from '@installbay/domain/vehicles/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RECORD_ICONS, RecordRow, RowGroup } from '@/components';
+import { RECORD_ICONS, RecordRow, Row, RowGroup, Text } from '@/components';
 import { useLinks } from '@/hooks/useLinks';
 import { RenewalPill } from '@/screens/renewals/RenewalPill';
 import { OwnerRow } from '../OwnerRow';
@@ -19,11 +19,13 @@ export function OwnerAndRenewal({
       {openRenewal && (
         <RecordRow
           icon={RECORD_ICONS.renewal}
-          title={t('renewals.renewal')}
-          subtitle={t('vehicles.page.renewalHint')}
-          trailing={
-            vehicle.status === 'active' && <RenewalPill renewal={vehicle} />
+          title={
+            <Row gap="small" wraps>
+              <Text variant="heading">{t('renewals.renewal')}</Text>
+              {vehicle.status === 'active' && <RenewalPill renewal={vehicle} />}
+            </Row>
           }
+          subtitle={t('vehicles.page.renewalHint')}
           onPress={openRenewal}
         />
       )}
