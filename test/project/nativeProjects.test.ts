@@ -19,6 +19,15 @@ test.each(readdirSync('src/assets/fonts'))('iOS ships and loads %s', font => {
   expect(infoPlist).toContain(`<string>${font}</string>`);
 });
 
+test.each(readdirSync('src/assets/fonts'))(
+  '%s has no contextual alternates, which would draw 4x as 4×',
+  font => {
+    expect(readFileSync(`src/assets/fonts/${font}`).includes('calt')).toBe(
+      false,
+    );
+  },
+);
+
 test.each(['en', 'es', 'fr'])(
   'iOS explains each permission in %s',
   language => {
