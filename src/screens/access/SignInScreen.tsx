@@ -1,5 +1,4 @@
 import { signInSchema } from '@installbay/domain/staff/schemas';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import LogIn from 'lucide-react-native/icons/log-in';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,17 +13,16 @@ import {
   TextField,
 } from '@/components';
 import { useForm } from '@/hooks/useForm';
-import { useSignOut } from '@/hooks/useSignOut';
 import { sessionService } from '@/services/session.service';
 import { useStoreDispatch, useStoreState } from '@/store/hooks';
 import { selectTriesLeft } from '@/store/lock.slice';
 import { signedIn, signedOut } from '@/store/session.slice';
 import { Masthead } from './Masthead';
+import { SwitchCompany } from './SwitchCompany';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
-  const { switchCompany } = useSignOut();
   const { company, person: lastPerson } = useStoreState(state => state.session);
   const isLockedOut = useStoreState(selectTriesLeft) === 0;
   const passwordInput = useRef<TextInput>(null);
@@ -81,12 +79,7 @@ export function SignInScreen(): ReactElement {
           onPress={form.submit}
         />
       </Card>
-      <Button
-        label={t('access.switchCompany')}
-        icon={ArrowLeftRight}
-        look="glass"
-        onPress={switchCompany}
-      />
+      <SwitchCompany look="button" />
     </BrandScreen>
   );
 }

@@ -19,11 +19,11 @@ import {
 import { useSession } from '@/hooks/useSession';
 import { useFormat } from '@/i18n/wording';
 import type { ScreenProps } from '@/navigation/types';
+import { SwitchCompany } from '@/screens/access/SwitchCompany';
 import { LockSetting } from '@/screens/lock/LockSetting';
 import { dotted } from '@/utils/dotted';
 import { AppVersion } from './AppVersion';
 import { SignOutButton } from './SignOutButton';
-import { SwitchCompanyRow } from './SwitchCompanyRow';
 
 export function SettingsScreen({
   navigation,
@@ -54,7 +54,7 @@ export function SettingsScreen({
             subtitle={staff.email}
             onPress={() => navigation.push('ChangePassword')}
           />
-          <SwitchCompanyRow />
+          <SwitchCompany look="row" />
         </RowGroup>
         <SignOutButton />
         <AppVersion />

@@ -47,6 +47,15 @@ test('the draft outlives a restart on the Sign in screen', async () => {
   expect(await screen.findByDisplayValue('Behind the glove box')).toBeVisible();
 });
 
+test('Switch company on the Sign in screen asks before the draft is lost', async () => {
+  const { phone } = await expiredWhileTyping();
+
+  await tap('Switch company');
+
+  expect(screen.getByText('Switch company?')).toBeVisible();
+  expect(storedKeys(phone, '/drafts/')).toHaveLength(1);
+});
+
 test('someone else who signs in gets neither the screen nor the draft', async () => {
   const { company, phone } = await expiredWhileTyping();
 

@@ -1,7 +1,7 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet, RecordRow } from '@/components';
+import { Button, ConfirmSheet, RecordRow } from '@/components';
 import { useSignOut } from '@/hooks/useSignOut';
 import type { State } from '@/store';
 import { useStoreState } from '@/store/hooks';
@@ -14,24 +14,29 @@ function selectIsHardToUndo({ drafts, connection }: State): boolean {
   return hasTypedWork || !connection.isOnline;
 }
 
-export function SwitchCompanyRow(): ReactElement {
+/** A row in Settings, and a button on Sign in. */
+export function SwitchCompany({ look }: { look: 'row' | 'button' }): ReactElement {
   const { t } = useTranslation();
   const { switchCompany } = useSignOut();
   const isHardToUndo = useStoreState(selectIsHardToUndo);
   const [isAsking, setIsAsking] = useState(false);
+  const label = t('access.switchCompany');
+  const control = {
+    icon: ArrowLeftRight,
+    onPress: isHardToUndo ? () => setIsAsking(true) : switchCompany,
+  };
   return (
     <>
-      <RecordRow
-        icon={ArrowLeftRight}
-        title={t('access.switchCompany')}
-        subtitle={t('settings.switchCompanyHint')}
-        onPress={isHardToUndo ? () => setIsAsking(true) : switchCompany}
-      />
+      {look === 'row' ? (
+        <RecordRow {...control} title={label} subtitle={t('settings.switchCompanyHint')} />
+      ) : (
+        <Button {...control} label={label} look="glass" />
+      )}
       {isAsking && (
         <ConfirmSheet
           title={t('settings.switchCompanyTitle')}
           message={t('settings.signOutMessage')}
-          confirm={{ label: t('access.switchCompany'), onPress: switchCompany }}
+          confirm={{ label, onPress: switchCompany }}
           onClose={() => setIsAsking(false)}
         />
       )}
