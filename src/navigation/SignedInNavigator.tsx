@@ -44,7 +44,7 @@ export function SignedInNavigator({
   const isLockOnOffer = useStoreState(state => state.lock.isOnOffer);
   const animation = useReducedMotion() ? 'fade' : 'default';
   useJobsAhead(session.can);
-  useSessionRefresh(person.role);
+  useSessionRefresh(person);
   return (
     <SessionContext value={session}>
       <ScanPurposeProvider>

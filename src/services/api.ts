@@ -82,10 +82,11 @@ export function list<Result extends Page<unknown>, Filter>(
   });
 }
 
-/** An endpoint for `useSave` and `useForm`. */
+/** An endpoint for `useSave` and `useForm`. Once it is saved, what it `outdates` is read again. */
 export function write<Result, Input>(
   build: Builder,
   request: (input: Input) => ApiRequest,
+  outdates: (input: Input) => Tag = () => 'Data',
 ): MutationDefinition<Write<Input>, Client, Tag, Result, 'api'> {
   return build.mutation<Result, Write<Input>>({
     query: ({ input, idempotencyKey }) => ({
@@ -93,8 +94,12 @@ export function write<Result, Input>(
       ...request(input),
       idempotencyKey,
     }),
-    // A refusal refreshes too, as it often means that the screen was out of date.
-    invalidatesTags: (_result, failure) =>
-      failure?.kind === 'unreachable' ? [] : ['Data'],
+    invalidatesTags(_result, failure, { input }) {
+      if (!failure) {
+        return [outdates(input)];
+      }
+      // A refusal refreshes too, as it often means that the screen was out of date.
+      return failure.kind === 'unreachable' ? [] : ['Data'];
+    },
   });
 }

@@ -12,6 +12,18 @@ import type {
 } from '@installbay/domain/staff/types';
 import { api, list, read, write } from './api';
 
+interface Target {
+  /** Left out for a new record. */
+  id?: string;
+  /** Whether it is the signed-in person, or their role. */
+  isOwn: boolean;
+}
+
+/** After a change to one's own access, no screen reads again until those that were lost have closed. */
+function outdatedBy({ isOwn }: Target): 'Me' | 'Data' {
+  return isOwn ? 'Me' : 'Data';
+}
+
 export const staffService = api.injectEndpoints({
   endpoints: build => ({
     listStaff: list<Page<StaffMember>, StaffFilter>(build, params => ({
@@ -21,12 +33,13 @@ export const staffService = api.injectEndpoints({
     getStaffMember: read<StaffDetail, string>(build, id => ({
       url: `/staff/${id}`,
     })),
-    saveStaffMember: write<StaffWithPassword, StaffInput & { id?: string }>(
+    saveStaffMember: write<StaffWithPassword, StaffInput & Target>(
       build,
-      ({ id, ...data }) =>
+      ({ id, isOwn, ...data }) =>
         id
           ? { method: 'PUT', url: `/staff/${id}`, data }
           : { method: 'POST', url: '/staff', data },
+      outdatedBy,
     ),
     resetPassword: write<StaffWithPassword, string>(build, id => ({
       method: 'POST',
@@ -37,12 +50,13 @@ export const staffService = api.injectEndpoints({
       params,
     })),
     getRole: read<RoleSummary, string>(build, id => ({ url: `/roles/${id}` })),
-    saveRole: write<RoleSummary, RoleInput & { id?: string }>(
+    saveRole: write<RoleSummary, RoleInput & Target>(
       build,
-      ({ id, ...data }) =>
+      ({ id, isOwn, ...data }) =>
         id
           ? { method: 'PUT', url: `/roles/${id}`, data }
           : { method: 'POST', url: '/roles', data },
+      outdatedBy,
     ),
     deleteRole: write<object, string>(build, id => ({
       method: 'DELETE',

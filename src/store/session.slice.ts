@@ -16,7 +16,7 @@ export interface SessionState {
   clockOffset: number;
 }
 
-export const noSession: SessionState = {
+const noSession: SessionState = {
   company: null,
   person: null,
   token: null,

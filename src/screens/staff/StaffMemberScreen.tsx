@@ -25,7 +25,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { staffService } from '@/services/staff.service';
 import { dotted } from '@/utils/dotted';
 import { ResetPasswordRow } from './ResetPasswordRow';
-import { useAreaNames } from './roles/useAreaNames';
+import { useRoleAreas } from './roles/useRoleAreas';
 import { ScheduledJobs } from './ScheduledJobs';
 
 export function StaffMemberScreen({
@@ -34,7 +34,7 @@ export function StaffMemberScreen({
 }: ScreenProps<'StaffMember'>): ReactElement {
   const { t } = useTranslation();
   const { can, staff } = useSession();
-  const areaNamesOf = useAreaNames();
+  const areaNamesOf = useRoleAreas();
   const { id } = route.params;
   const read = useRead(staffService.getStaffMember, id);
   const person = read.data;

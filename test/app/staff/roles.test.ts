@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { fill, launchAs, startCompany, tap } from '../../support/app';
 import { openFromMore } from '../../support/menu';
 
@@ -39,6 +40,27 @@ test('an admin who renames their own role sees the name on More at once', async 
   await tap('Back');
 
   expect(await screen.findByText('Owner')).toBeVisible();
+});
+
+test('an admin who gives up managing staff is not told “Not allowed”', async () => {
+  const company = await startCompany();
+  const { admin, roleIds } = company;
+  await admin.put(`/roles/${roleIds.office}`, {
+    name: 'Office',
+    permissions: ['staff.admin'],
+  });
+  await company.addStaff('office');
+  await openFromMore(company, 'Roles');
+  await tap(/^Admin/);
+  await tap('Manage staff and roles');
+  const toasts = jest
+    .mocked(AccessibilityInfo.announceForAccessibility)
+    .mockClear();
+
+  await tap('Save role');
+
+  await screen.findByRole('tab', { name: 'More' });
+  expect(toasts.mock.calls.flat()).toEqual(['Role saved']);
 });
 
 test('a role that nobody holds can be deleted', async () => {

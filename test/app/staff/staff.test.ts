@@ -141,6 +141,17 @@ test('a deactivated person is shown as inactive and is signed out', async () => 
   expect((await office.get('/auth/me')).status).toBe(401);
 });
 
+test('an admin who changes their own rate sees it on their page', async () => {
+  const company = await startCompany();
+  await openPageOf(company, company.admin);
+  await tap('Edit');
+  await fill('Of renewals', '12');
+
+  await tap('Save');
+
+  expect(await screen.findByText('12%')).toBeVisible();
+});
+
 test('the last admin is told why they cannot deactivate themselves', async () => {
   const company = await startCompany();
   await openPageOf(company, company.admin);

@@ -1,3 +1,4 @@
+import type { Instant } from '@installbay/domain/days';
 import type { StaffDetail } from '@installbay/domain/staff/types';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -10,14 +11,12 @@ import {
   SectionTitle,
   SwitchRow,
 } from '@/components';
-import { useRead, type Read } from '@/hooks/useRead';
+import { useRead } from '@/hooks/useRead';
 import { useSession } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
 import type { ScreenProps } from '@/navigation/types';
 import { useStack } from '@/navigation/useStack';
-import { refreshEverything } from '@/services/api';
 import { staffService } from '@/services/staff.service';
-import { useStoreDispatch } from '@/store/hooks';
 import { OwnAccessNotice } from '../OwnAccessNotice';
 import { ScheduledJobs } from '../ScheduledJobs';
 import { PersonFields, RateFields } from './StaffFields';
@@ -48,7 +47,7 @@ export function EditStaffMemberScreen({
   const { t } = useTranslation();
   const read = useRead(staffService.getStaffMember, route.params.id);
   return read.data ? (
-    <EditForm person={read.data} read={read} />
+    <EditForm person={read.data} savedAt={read.savedAt} />
   ) : (
     <PendingScreen title={t('staff.edit')} read={read} />
   );
@@ -56,21 +55,17 @@ export function EditStaffMemberScreen({
 
 interface EditFormProps {
   person: StaffDetail;
-  read: Read<StaffDetail>;
+  savedAt: Instant | null;
 }
 
-function EditForm({ person, read }: EditFormProps): ReactElement {
+function EditForm({ person, savedAt }: EditFormProps): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
   const stack = useStack();
-  const dispatch = useStoreDispatch();
   const isOwn = useSession().staff.id === person.id;
   const form = useStaffForm(person, ({ name }) => {
     toast(t('staff.saved', { name }));
     stack.goBack();
-    if (isOwn) {
-      dispatch(refreshEverything());
-    }
   });
   const { active, role } = form.values;
 
@@ -79,7 +74,7 @@ function EditForm({ person, read }: EditFormProps): ReactElement {
       form={form}
       title={t('staff.edit')}
       subtitle={person.name}
-      savedAt={read.savedAt}
+      savedAt={savedAt}
       submit={{ label: t('common.save'), icon: CircleCheck }}
     >
       <PersonFields form={form} />

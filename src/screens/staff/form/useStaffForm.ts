@@ -6,6 +6,7 @@ import type {
 } from '@installbay/domain/staff/types';
 import type { Choice } from '@/components';
 import { useForm, type Form } from '@/hooks/useForm';
+import { useSession } from '@/hooks/useSession';
 import { useFormat } from '@/i18n/wording';
 import { staffService } from '@/services/staff.service';
 
@@ -44,6 +45,7 @@ export function useStaffForm(
   onSaved: (saved: StaffWithPassword) => void,
 ): Form<StaffValues> {
   const format = useFormat();
+  const isOwn = useSession().staff.id === person?.id;
   return useForm({
     draftName: `staff/${person?.id ?? 'new'}`,
     initialValues: person ? valuesOf(person, format) : NEWCOMER,
@@ -58,7 +60,7 @@ export function useStaffForm(
         amountIn('renewalCommissionPct', values.renewalCommissionPct) || '0',
     }),
     endpoint: staffService.saveStaffMember,
-    toRequest: input => ({ ...input, id: person?.id }),
+    toRequest: input => ({ ...input, id: person?.id, isOwn }),
     onSaved,
   });
 }

@@ -7,7 +7,7 @@ import { useList } from '@/hooks/useList';
 import { useSearch } from '@/hooks/useSearch';
 import { staffService } from '@/services/staff.service';
 import { dotted } from '@/utils/dotted';
-import { useAreaNames } from './useAreaNames';
+import { useRoleAreas } from './useRoleAreas';
 
 interface Props extends FieldBinding<Choice | null> {
   onClose(): void;
@@ -15,7 +15,7 @@ interface Props extends FieldBinding<Choice | null> {
 
 export function RoleChoices({ value, onChange, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const areaNamesOf = useAreaNames();
+  const areaNamesOf = useRoleAreas();
   const search = useSearch();
   const roles = useList(staffService.listRoles, { q: search.query });
   return (

@@ -18,9 +18,7 @@ import { useSession } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
 import type { ScreenProps } from '@/navigation/types';
 import { useStack } from '@/navigation/useStack';
-import { refreshEverything } from '@/services/api';
 import { staffService } from '@/services/staff.service';
-import { useStoreDispatch } from '@/store/hooks';
 import { OwnAccessNotice } from '../OwnAccessNotice';
 import { DeleteRoleButton } from './DeleteRoleButton';
 import { PermissionChecklist } from './PermissionChecklist';
@@ -52,7 +50,6 @@ function RoleForm({ role, savedAt }: Props): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
   const stack = useStack();
-  const dispatch = useStoreDispatch();
   const isOwn = useSession().role.id === role?.id;
   const form = useForm({
     draftName: `role/${role?.id ?? 'new'}`,
@@ -62,13 +59,10 @@ function RoleForm({ role, savedAt }: Props): ReactElement {
     },
     schema: roleSchema,
     endpoint: staffService.saveRole,
-    toRequest: input => ({ ...input, id: role?.id }),
+    toRequest: input => ({ ...input, id: role?.id, isOwn }),
     onSaved() {
       toast(t('staff.roles.saved'));
       stack.goBack();
-      if (isOwn) {
-        dispatch(refreshEverything());
-      }
     },
   });
 

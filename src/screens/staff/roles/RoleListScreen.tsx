@@ -22,7 +22,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { useStack } from '@/navigation/useStack';
 import { staffService } from '@/services/staff.service';
 import { dotted } from '@/utils/dotted';
-import { useAreaNames } from './useAreaNames';
+import { useRoleAreas } from './useRoleAreas';
 
 export function RoleListScreen({
   navigation,
@@ -57,7 +57,7 @@ export function RoleListScreen({
 function RoleCard({ role }: { role: RoleSummary }): ReactElement {
   const { t } = useTranslation();
   const stack = useStack();
-  const areaNames = useAreaNames()(role);
+  const areaNames = useRoleAreas()(role);
   return (
     <Card onPress={() => stack.push('Role', { id: role.id })}>
       <Row>
