@@ -44,7 +44,9 @@ export function FormScreen({
           isBusy={form.isSaving}
           onPress={form.submit}
         />
-        {mainAction && <Button {...mainAction} grows />}
+        {mainAction && (
+          <Button {...mainAction} grows isDisabled={form.isSaving} />
+        )}
       </Footer>
       <DiscardGuard form={form} />
     </Screen>

@@ -20,9 +20,12 @@ export function Labelled({
       <Text variant="label">{label}</Text>
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="control" color="danger">
-          {error}
-        </Text>
+        // On a phone, `Text` ignores `aria-live`.
+        <View accessible role="alert" aria-live="polite">
+          <Text variant="control" color="danger">
+            {error}
+          </Text>
+        </View>
       ) : null}
       {hint && !error ? <Text variant="secondary">{hint}</Text> : null}
     </View>
