@@ -8,7 +8,7 @@ export const jobs: Translation<typeof en.jobs> = {
   myJobs: 'Vos poses et déposes',
   allTechnicians: 'Tous les techniciens',
   filterByTechnician: 'Filtrer par technicien',
-  searchHint: 'Plaque, client ou n° de mission',
+  searchHint: 'Plaque, client ou mission',
   late: 'En retard',
   undone: 'Invalidée',
   empty: {

@@ -7,7 +7,7 @@ export const scanning: Translation<typeof en.scanning> = {
   title_sim: 'Scannez la SIM',
   hint_device: 'Code-barres ou QR code de l’IMEI',
   hint_sim: 'Code-barres ou QR code de l’ICCID',
-  typeHint_device: 'IMEI ou n° de série',
+  typeHint_device: 'IMEI ou série',
   typeHint_sim: 'ICCID ou téléphone',
   torchOn: 'Allumer la lampe',
   torchOff: 'Éteindre la lampe',

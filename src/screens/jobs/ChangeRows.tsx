@@ -1,19 +1,22 @@
 import type { Job } from '@installbay/domain/jobs/types';
-import { identifierOf } from '@installbay/domain/stock/labels';
+import { identifierOf, productOf } from '@installbay/domain/stock/labels';
 import type { Unit, UnitStatus } from '@installbay/domain/stock/types';
 import { makeAndModel } from '@installbay/domain/vehicles/labels';
 import type { VehicleStatus } from '@installbay/domain/vehicles/types';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   Change,
   RECORD_ICONS,
   RecordRow,
-  UnitRow,
+  Text,
   UnitStatusPill,
   VehicleStatusPill,
+  type IconSource,
 } from '@/components';
+import { spacing } from '@/theme';
 
-interface Props {
+interface UnitProps {
   unit: Unit;
   from: UnitStatus;
   to: UnitStatus;
@@ -25,40 +28,73 @@ export function UnitChangeRow({
   from,
   to,
   onPress,
-}: Props): ReactElement {
+}: UnitProps): ReactElement {
   return (
-    <UnitRow
-      unit={unit}
+    <ChangeRow
+      icon={RECORD_ICONS[unit.kind]}
+      title={productOf(unit)}
       subtitle={`…${identifierOf(unit).slice(-6)}`}
-      trailing={
-        <Change
-          from={<UnitStatusPill status={from} />}
-          to={<UnitStatusPill status={to} />}
-        />
-      }
+      from={<UnitStatusPill status={from} />}
+      to={<UnitStatusPill status={to} />}
       onPress={onPress}
     />
   );
 }
 
-export function VehicleChangeRow({
-  job,
-  to,
-}: {
+interface VehicleProps {
   job: Job;
   to: VehicleStatus;
-}): ReactElement {
+}
+
+export function VehicleChangeRow({ job, to }: VehicleProps): ReactElement {
   return (
-    <RecordRow
+    <ChangeRow
       icon={RECORD_ICONS.vehicle}
       title={job.plate}
       subtitle={makeAndModel(job)}
-      trailing={
-        <Change
-          from={<VehicleStatusPill status={job.vehicleStatus} />}
-          to={<VehicleStatusPill status={to} />}
-        />
-      }
+      from={<VehicleStatusPill status={job.vehicleStatus} />}
+      to={<VehicleStatusPill status={to} />}
     />
   );
 }
+
+interface RowProps {
+  icon: IconSource;
+  title: string;
+  subtitle: string;
+  from: ReactElement;
+  to: ReactElement;
+  onPress?: () => void;
+}
+
+/** Two pills beside a name would break its words, so they share the line under it. */
+function ChangeRow({
+  title,
+  subtitle,
+  from,
+  to,
+  ...row
+}: RowProps): ReactElement {
+  const content = (
+    <>
+      <Text variant="heading" numberOfLines={2}>
+        {title}
+      </Text>
+      <View style={styles.secondLine}>
+        <Text variant="secondary">{subtitle}</Text>
+        <Change from={from} to={to} />
+      </View>
+    </>
+  );
+  return <RecordRow {...row} title={content} />;
+}
+
+const styles = StyleSheet.create({
+  secondLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.tight,
+  },
+});

@@ -1,24 +1,12 @@
-import {
-  groupIdentifier,
-  identifierOf,
-  productOf,
-} from '@installbay/domain/stock/labels';
 import { holdLostByChange } from '@installbay/domain/stock/rules';
 import { statusChangeSchema } from '@installbay/domain/stock/schemas';
 import type { Unit, UnitStatus } from '@installbay/domain/stock/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Change,
-  ConfirmSheet,
-  Notice,
-  RecordRow,
-  RowGroup,
-  TextField,
-  UnitStatusPill,
-} from '@/components';
+import { ConfirmSheet, Notice, RowGroup, TextField } from '@/components';
 import { useForm } from '@/hooks/useForm';
 import { useToast } from '@/hooks/useToast';
+import { UnitChangeRow } from '@/screens/jobs/ChangeRows';
 import { stockService } from '@/services/stock.service';
 
 interface Props {
@@ -51,16 +39,7 @@ export function StatusSheet({ unit, status, onClose }: Props): ReactElement {
       onClose={onClose}
     >
       <RowGroup>
-        <RecordRow
-          title={productOf(unit)}
-          subtitle={groupIdentifier(identifierOf(unit))}
-          trailing={
-            <Change
-              from={<UnitStatusPill status={unit.status} />}
-              to={<UnitStatusPill status={status} />}
-            />
-          }
-        />
+        <UnitChangeRow unit={unit} from={unit.status} to={status} />
       </RowGroup>
       {lostHold && (
         <Notice
