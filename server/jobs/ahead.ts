@@ -1,22 +1,9 @@
 import type { JobsAhead } from '@installbay/domain/jobs/ahead';
-import type { Job } from '@installbay/domain/jobs/types';
 import { LIMITS } from '@installbay/domain/limits';
-import type { Unit } from '@installbay/domain/stock/types';
 import type { Context } from '../context';
 import { noInput, route, type Route } from '../http/route';
-import { selectUnits, toUnit } from '../stock/unitRows';
+import { findUnits } from '../stock/queries';
 import { listJobs } from './queries';
-
-async function listUnitsOf({ db }: Context, jobs: Job[]): Promise<Unit[]> {
-  const ids = jobs
-    .flatMap(job => [job.deviceId, job.simId])
-    .filter(id => id !== null);
-  if (ids.length === 0) {
-    return [];
-  }
-  const rows = await selectUnits(db).where('units.id', 'in', ids).execute();
-  return rows.map(toUnit);
-}
 
 /** For a phone to save in one request, so that each job opens where there is no signal. */
 async function listJobsAhead(context: Context): Promise<JobsAhead> {
@@ -26,7 +13,10 @@ async function listJobsAhead(context: Context): Promise<JobsAhead> {
     technicianId: staff.id,
     limit: LIMITS.pageRows,
   });
-  const units = await listUnitsOf(context, page.items);
+  const unitIds = page.items
+    .flatMap(job => [job.deviceId, job.simId])
+    .filter(id => id !== null);
+  const units = await findUnits(context, 'units.id', unitIds);
   const items = page.items.map(job => ({
     ...job,
     device: units.find(unit => unit.id === job.deviceId) ?? null,

@@ -1,13 +1,11 @@
 import { whyNotBook } from '@installbay/domain/jobs/rules';
 import type { Booking } from '@installbay/domain/jobs/schemas';
 import { whyNotHold } from '@installbay/domain/stock/availability';
-import { UNIT_KINDS } from '@installbay/domain/stock/types';
 import type { Context } from '../context';
 import { getCustomer } from '../customers/queries';
-import { lockRows } from '../database/locks';
 import { refuseIf } from '../http/errors';
 import { getVehicle } from '../vehicles/queries';
-import { getPickedUnit } from './getPickedUnit';
+import { lockPickedUnits } from './lockPickedUnits';
 import { checkTechnician } from './technicians';
 
 /**
@@ -27,21 +25,8 @@ export async function checkBooking(
   if (booking.type === 'removal') {
     return { ...booking, deviceId: vehicle.deviceId, simId: vehicle.simId };
   }
-  await checkHolds(context, booking, jobId);
-  return booking;
-}
-
-async function checkHolds(
-  context: Context,
-  booking: Booking,
-  jobId: string | null,
-): Promise<void> {
-  await lockRows(context.db, 'units', [booking.deviceId, booking.simId]);
-  for (const kind of UNIT_KINDS) {
-    const id = booking[`${kind}Id`];
-    if (id) {
-      const unit = await getPickedUnit(context, kind, id);
-      refuseIf(whyNotHold(unit, jobId), `${kind}Id`);
-    }
+  for (const unit of await lockPickedUnits(context, booking)) {
+    refuseIf(whyNotHold(unit, jobId), `${unit.kind}Id`);
   }
+  return booking;
 }

@@ -29,11 +29,10 @@ export async function completeInstall(
   const renewalExpiry = alreadyFitted
     ? checkRealExpiry(context, job, input)
     : expiryAfterInstall(job.renewalExpiry, context.today);
-  const { device, sim } = await takeUnitsFromStock(
-    context,
-    input.deviceId ?? job.deviceId,
-    input.simId ?? job.simId,
-  );
+  const { device, sim } = await takeUnitsFromStock(context, {
+    deviceId: input.deviceId ?? job.deviceId,
+    simId: input.simId ?? job.simId,
+  });
 
   await releaseHolds(context, job, [device, sim]);
   for (const unit of [device, sim]) {

@@ -2,33 +2,31 @@ import { refusal } from '@installbay/domain/refusals';
 import { whyNotFit } from '@installbay/domain/stock/availability';
 import type { Unit, UnitKind } from '@installbay/domain/stock/types';
 import type { Context } from '../context';
-import { lockRows } from '../database/locks';
 import { conflict, invalid, refuseIf } from '../http/errors';
-import { getPickedUnit } from './getPickedUnit';
+import { lockPickedUnits, type PickedIds } from './lockPickedUnits';
 
 /** Locks an install's device and SIM, and refuses unless both are in stock. */
 export async function takeUnitsFromStock(
   context: Context,
-  deviceId: string | null,
-  simId: string | null,
+  ids: PickedIds,
 ): Promise<Record<UnitKind, Unit>> {
-  await lockRows(context.db, 'units', [deviceId, simId]);
+  const units = await lockPickedUnits(context, ids);
   return {
-    device: await getUnitInStock(context, 'device', deviceId),
-    sim: await getUnitInStock(context, 'sim', simId),
+    device: await checkInStock(context, 'device', units),
+    sim: await checkInStock(context, 'sim', units),
   };
 }
 
-async function getUnitInStock(
+async function checkInStock(
   context: Context,
   kind: UnitKind,
-  id: string | null,
+  units: Unit[],
 ): Promise<Unit> {
   const field = `${kind}Id`;
-  if (!id) {
+  const unit = units.find(picked => picked.kind === kind);
+  if (!unit) {
     throw invalid(field, refusal('unitNeeded', { context: kind }));
   }
-  const unit = await getPickedUnit(context, kind, id);
   if (unit.status === 'installed' && unit.plate) {
     // Whoever loses a race for a unit is told who won.
     const person = await findFitter(context, unit);

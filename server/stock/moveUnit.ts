@@ -21,12 +21,12 @@ export async function moveUnit(
   unit: Unit,
   { status, vehicleId, ...record }: Move,
 ): Promise<void> {
-  await db
+  const change = db
     .updateTable('units')
     .set({ status, vehicleId })
-    .where('id', '=', unit.id)
-    .execute();
+    .where('id', '=', unit.id);
   await db
+    .with('change', () => change)
     .insertInto('movements')
     .values({
       ...record,

@@ -102,6 +102,26 @@ test('a job cannot pair a vehicle with a customer who does not own it', async ()
   );
 });
 
+test('an install cannot be booked for a deleted customer', async () => {
+  const company = await startCompany();
+  const vehicle = await addVehicle(company);
+  await company.admin.delete(`/customers/${vehicle.customerId}`);
+
+  expect(await book(company, bookingFor(vehicle, company.admin))).toMatchObject(
+    refusal(409, 'has been deleted'),
+  );
+});
+
+test('a removal can be booked for a deleted customer', async () => {
+  const company = await startCompany();
+  const { vehicle, technician } = await fitTracker(company);
+  await company.admin.delete(`/customers/${vehicle.customerId}`);
+
+  expect(
+    await book(company, bookingFor(vehicle, technician, { type: 'removal' })),
+  ).toMatchObject({ type: 'removal' });
+});
+
 test('a second booking of a held unit is refused, naming the first job', async () => {
   const company = await startCompany();
   const held = { deviceId: (await addDevice(company)).id };
