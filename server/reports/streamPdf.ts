@@ -29,9 +29,9 @@ export function streamPdf({ company, now }: Context, paper: Paper): Readable {
 }
 
 async function* draw(order: PrintOrder): AsyncGenerator<Buffer> {
-  const child = spawn(process.execPath, DRAWING_PROGRAM, {
-    stdio: ['pipe', 'pipe', 'inherit'],
-  });
+  const child = spawn(process.execPath, DRAWING_PROGRAM);
+  const complaints: Buffer[] = [];
+  child.stderr.on('data', complaint => complaints.push(complaint));
   const ending = new Promise(resolve => {
     child.on('error', resolve).on('close', resolve);
     child.stdin.on('error', resolve);
@@ -40,7 +40,7 @@ async function* draw(order: PrintOrder): AsyncGenerator<Buffer> {
     child.stdin.end(JSON.stringify(order));
     yield* child.stdout;
     if ((await ending) !== 0) {
-      throw new Error('the process drawing a PDF failed');
+      throw new Error(`drawing a PDF failed: ${complaints.join('')}`);
     }
   } finally {
     child.kill('SIGKILL');

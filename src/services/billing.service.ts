@@ -13,7 +13,9 @@ import type {
 } from '@installbay/domain/billing/types';
 import type { ReasonInput } from '@installbay/domain/fields';
 import type { Page } from '@installbay/domain/paging';
+import { MEDIA_TYPES } from '@installbay/domain/reports/files';
 import { api, list, read, write } from './api';
+import type { FileRequest } from './downloadFile';
 
 export const billingService = api.injectEndpoints({
   endpoints: build => ({
@@ -66,3 +68,12 @@ export const billingService = api.injectEndpoints({
     ),
   }),
 }).endpoints;
+
+/** For `useDownload`. */
+export function invoiceFile({ id, number }: Invoice): FileRequest {
+  return {
+    path: `/invoices/${id}/pdf`,
+    name: `${number}.pdf`,
+    type: MEDIA_TYPES.pdf,
+  };
+}

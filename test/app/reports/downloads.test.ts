@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { startCompany, tap } from '../../support/app';
 import { clientFor } from '../../support/client';
 import { fitTracker } from '../../support/records';
+import { editPerson } from '../../support/staff';
 import { openReport } from './openReport';
 
 const FILE = 'commissions_2027-01-01_2027-01-31';
@@ -82,6 +83,19 @@ test('a download with an expired sign-in returns to Sign in', async () => {
   await tap('PDF');
 
   expect(await screen.findByLabelText('Password')).toBeVisible();
+});
+
+test('a download that is no longer allowed says so and closes the report', async () => {
+  const company = await startCompany();
+  const person = await company.addStaff('admin');
+  await openReport(company, 'Commissions', person);
+  await screen.findByText('Nothing in these dates');
+  await editPerson(company.admin, person, { roleId: company.roleIds.office });
+
+  await tap('PDF');
+
+  await waitFor(() => expect(screen.queryByText('PDF')).toBeNull());
+  expect(screen.getByText('Not allowed')).toBeVisible();
 });
 
 test('a file that arrives after the sign-in has ended is not kept', async () => {

@@ -89,6 +89,22 @@ test('a report of many batches has every row once, in order', async () => {
   );
 });
 
+test("rows on either side of the company's midnight each have their own day", async () => {
+  const company = await startCompany({ timeZone: 'Asia/Karachi' });
+  for (const createdAt of ['2027-01-05T18:59:59Z', '2027-01-05T19:00:00Z']) {
+    const { id } = await addInvoice(company);
+    await company.db
+      .updateTable('invoices')
+      .set({ createdAt })
+      .where('id', '=', id)
+      .execute();
+  }
+
+  const rows = await readCsv(company, 'receivables');
+
+  expect(rows.map(row => row.Date)).toEqual(['2027-01-05', '2027-01-06']);
+});
+
 test('readers who hang up leave their connections free', async () => {
   const company = await startCompany();
   await addManyInvoices(company, 3000);

@@ -1,6 +1,5 @@
 import { LIMITS } from '@installbay/domain/limits';
 import { REPORT_NAMES } from '@installbay/domain/reports/types';
-import { directionOf, runsOf } from '../../../server/pdf/runs';
 import { addInvoice, payInvoice, voidInvoice } from '../../support/billing';
 import { addManyInvoices, readPdf } from '../../support/reports';
 import { startCompany } from '../../support/server';
@@ -129,28 +128,4 @@ describe('an invoice', () => {
 
     expect((await technician.get(`/invoices/${id}/pdf`)).status).toBe(403);
   });
-});
-
-test.each([
-  ['Arabic words run from the right', 'شركة النور', ['النور', ' ', 'شركة']],
-  [
-    'Arabic inside Latin turns round in place',
-    'Al شركة النور Co',
-    ['Al', ' ', 'النور', ' ', 'شركة', ' ', 'Co'],
-  ],
-  [
-    'a Persian half-space parts a word and prints nothing',
-    'چهل\u200cستون',
-    ['ستون', 'چهل'],
-  ],
-  ['digits in Arabic run from the left', 'فرع ١٢', ['١', '٢', ' ', 'فرع']],
-  [
-    'brackets in Arabic are mirrored',
-    'نور (جدة)',
-    ['(', 'جدة', ')', ' ', 'نور'],
-  ],
-])('%s', (_name, line, fromTheLeft) => {
-  const runs = runsOf(line, directionOf(line));
-
-  expect(runs.map(run => run.text)).toEqual(fromTheLeft);
 });

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Row, SaveProblem } from '@/components';
 import { useDownload } from '@/hooks/useDownload';
+import { invoiceFile } from '@/services/billing.service';
 import { usePrintInvoice } from './usePrintInvoice';
 
 /** The two ways to hand the customer a copy: on paper and as a PDF. */
@@ -34,13 +35,7 @@ export function InvoiceCopies({
           grows
           isCompact
           isBusy={download.pending !== null}
-          onPress={() =>
-            download.share({
-              path: `/invoices/${invoice.id}/pdf`,
-              name: `${invoice.number}.pdf`,
-              type: 'application/pdf',
-            })
-          }
+          onPress={() => download.share(invoiceFile(invoice))}
         />
       </Row>
       <SaveProblem failure={download.failure} onRetry={download.retry} />
