@@ -7,6 +7,7 @@ import { pipeUntilStalled } from './pipeUntilStalled';
 
 const DRAWING_PROGRAM = [
   // Left to itself, V8 lets the heap grow to several times what is in use.
+  '--max-semi-space-size=8',
   '--heap-growing-percent=30',
   '--require',
   require.resolve('tsx/cjs'),

@@ -3,6 +3,7 @@ import type { Invoice } from '@installbay/domain/billing/types';
 import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card, Column, Divider, Glyph, Row, Text } from '@/components';
 import { useDates } from '@/hooks/useDates';
 import { useLinks } from '@/hooks/useLinks';
@@ -31,12 +32,10 @@ export function InvoiceCard({ invoice }: { invoice: Invoice }): ReactElement {
           </Column>
           <InvoicePills invoice={invoice} />
         </Row>
-        <Row align="flex-start">
-          <Column grows>
-            <Text variant="strong" numberOfLines={2}>
-              {invoice.customerName}
-            </Text>
-          </Column>
+        <Row align="flex-start" gap="tight" wraps>
+          <Text variant="strong" numberOfLines={2} style={styles.customer}>
+            {invoice.customerName}
+          </Text>
           <Text variant="heading">{format.money(invoice.total)}</Text>
         </Row>
       </Column>
@@ -50,3 +49,8 @@ export function InvoiceCard({ invoice }: { invoice: Invoice }): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // An amount that leaves the name less room than this drops to the next line.
+  customer: { flexGrow: 1, flexBasis: 130 },
+});

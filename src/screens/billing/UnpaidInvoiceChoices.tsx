@@ -1,11 +1,12 @@
 import type { Invoice } from '@installbay/domain/billing/types';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PickerSheet, RECORD_ICONS, Text } from '@/components';
+import { PickerSheet, RECORD_ICONS } from '@/components';
 import { useList } from '@/hooks/useList';
 import { useSearch } from '@/hooks/useSearch';
 import { useFormat } from '@/i18n/wording';
 import { billingService } from '@/services/billing.service';
+import { dotted } from '@/utils/dotted';
 
 interface Props {
   /** Left out, every customer's invoices are offered. */
@@ -42,13 +43,10 @@ export function UnpaidInvoiceChoices({
       }}
       describe={invoice => ({
         icon: RECORD_ICONS.invoice,
-        title: invoice.number,
+        title: dotted(invoice.number, format.money(invoice.balance)),
         subtitle: customerId
           ? invoice.lines[0]?.description
           : invoice.customerName,
-        trailing: (
-          <Text variant="heading">{format.money(invoice.balance)}</Text>
-        ),
       })}
     />
   );
