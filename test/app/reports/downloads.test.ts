@@ -85,17 +85,28 @@ test('a download with an expired sign-in returns to Sign in', async () => {
   expect(await screen.findByLabelText('Password')).toBeVisible();
 });
 
-test('a download that is no longer allowed says so and closes the report', async () => {
-  const company = await startCompany();
-  const person = await company.addStaff('admin');
-  await openReport(company, 'Commissions', person);
-  await screen.findByText('Nothing in these dates');
-  await editPerson(company.admin, person, { roleId: company.roleIds.office });
+describe('a download that is no longer allowed', () => {
+  async function downloadAfterLosingReports() {
+    const company = await startCompany();
+    const person = await company.addStaff('admin');
+    await openReport(company, 'Commissions', person);
+    await screen.findByText('Nothing in these dates');
+    await editPerson(company.admin, person, { roleId: company.roleIds.office });
+    await tap('PDF');
+  }
 
-  await tap('PDF');
+  test('says “Not allowed”', async () => {
+    await downloadAfterLosingReports();
 
-  await waitFor(() => expect(screen.queryByText('PDF')).toBeNull());
-  expect(screen.getByText('Not allowed')).toBeVisible();
+    expect((await screen.findAllByText('Not allowed'))[0]).toBeVisible();
+  });
+
+  test('closes the report', async () => {
+    await downloadAfterLosingReports();
+
+    await screen.findByRole('tab', { name: 'More' });
+    expect(screen.queryByText('PDF')).toBeNull();
+  });
 });
 
 test('a file that arrives after the sign-in has ended is not kept', async () => {
