@@ -1,9 +1,4 @@
-import {
-  addDevice,
-  bookInstall,
-  bookRemoval,
-  fitTracker,
-} from '../../support/records';
+import { bookInstall, bookRemoval, fitTracker } from '../../support/records';
 import { barsOf, countsOf, readCsv } from '../../support/reports';
 import { startCompany } from '../../support/server';
 
@@ -93,18 +88,19 @@ describe('stock', () => {
     });
   });
 
-  test('correcting an IMEI moves no stock', async () => {
+  test("correcting a fitted device's IMEI moves no stock", async () => {
     const company = await startCompany();
-    const device = await addDevice(company);
-    await company.admin.put(`/devices/${device.id}`, {
+    const { device } = await fitTracker(company);
+    const corrected = await company.admin.put(`/devices/${device.id}`, {
       ...device,
       imei: '356938035643809',
       note: 'Mistyped',
     });
 
-    expect(await readCsv(company, 'stock')).toMatchObject([
-      { Movement: 'Received', 'IMEI or ICCID': '35 693803 564380 9' },
-    ]);
+    const summary = await company.admin.read('/reports/stock');
+
+    expect(corrected.status).toBe(200);
+    expect(countsOf(summary).changed).toBe(0);
   });
 
   test('a part that is removed as faulty does not come back onto the shelf', async () => {
