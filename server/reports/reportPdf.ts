@@ -6,6 +6,7 @@ import {
   type DayRange,
 } from '@installbay/domain/reports/ranges';
 import type { ReportName } from '@installbay/domain/reports/types';
+import { Semaphore } from 'async-mutex';
 import type { Readable } from 'node:stream';
 import type { Context } from '../context';
 import { RefusedError } from '../http/errors';
@@ -17,6 +18,9 @@ import { inSnapshot, readInBatches } from './rows';
 import { streamPdf } from './streamPdf';
 import { readTotals, type Totals } from './totals';
 
+// Reading holds a connection for a second or two, so any more wait and leave the pool to others.
+const readings = new Semaphore(2);
+
 /** Reads everything first, so that no connection is held while the pages are drawn. */
 export async function reportPdf<Row extends ReportRow>(
   requested: Context,
@@ -24,15 +28,9 @@ export async function reportPdf<Row extends ReportRow>(
   range: DayRange,
 ): Promise<Readable> {
   const context = forPrint(requested);
-  const tables = await inSnapshot(context, async snapshot => {
-    const totals = await readTotals(snapshot, report, range);
-    checkFitsPdf(totals.rowCount);
-    return [
-      figureTable(context, totals),
-      barTable(context, report.name, totals),
-      await readRowTable(snapshot, report, range, totals),
-    ];
-  });
+  const tables = await readings.runExclusive(() =>
+    inSnapshot(context, snapshot => readTables(snapshot, report, range)),
+  );
   return streamPdf(context, {
     layout: 'landscape',
     title: context.wording.t(`reportName.${report.name}`),
@@ -40,6 +38,20 @@ export async function reportPdf<Row extends ReportRow>(
     hasAmounts: report.measure === 'amount',
     tables,
   });
+}
+
+async function readTables<Row extends ReportRow>(
+  context: Context,
+  report: Report<Row>,
+  range: DayRange,
+): Promise<Table[]> {
+  const totals = await readTotals(context, report, range);
+  checkFitsPdf(totals.rowCount);
+  return [
+    figureTable(context, totals),
+    barTable(context, report.name, totals),
+    await readRowTable(context, report, range, totals),
+  ];
 }
 
 function checkFitsPdf(rows: number): void {
