@@ -23,7 +23,8 @@ export const textStyles = {
   input: lettering('SemiBold', 15, 20),
   strong: lettering('Bold', 14, 20),
   body: lettering('Medium', 14, 21),
-  secondary: lettering('Medium', 13, 19),
+  // Figures of one width keep the groups of an IMEI or a phone number apart.
+  secondary: { ...lettering('Medium', 13, 19), fontVariant: ['tabular-nums'] },
   control: lettering('Bold', 13, 18),
   small: lettering('ExtraBold', 12, 16),
   caption: lettering('SemiBold', 12, 16),

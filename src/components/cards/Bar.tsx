@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, corners, spacing } from '@/theme';
-import { Row } from '../layout/Flex';
 import { Text } from '../text/Text';
 
 interface Props {
@@ -15,12 +14,12 @@ export function Bar({ label, value, share }: Props): ReactElement {
   const percent = Math.min(Math.max(share, 0), 1) * 100;
   return (
     <View accessible style={styles.bar}>
-      <Row>
+      <View style={styles.words}>
         <Text variant="strong" numberOfLines={2} style={styles.label}>
           {label}
         </Text>
         <Text variant="strong">{value}</Text>
-      </Row>
+      </View>
       <View style={styles.track}>
         <View style={[styles.fill, { width: `${percent}%` }]} />
       </View>
@@ -30,7 +29,13 @@ export function Bar({ label, value, share }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { gap: spacing.tight },
-  label: { flex: 1 },
+  words: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.between,
+  },
+  label: { flexGrow: 1, maxWidth: '100%' },
   track: {
     height: 8,
     borderRadius: corners.round,

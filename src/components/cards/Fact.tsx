@@ -31,7 +31,13 @@ export function Fact({ label, value, color, isLarge }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fact: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.between },
-  label: { maxWidth: '60%' },
-  value: { flex: 1, minWidth: 0 },
+  // A long value moves under its label, so that no amount breaks in the middle.
+  fact: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.between,
+  },
+  label: { maxWidth: '100%' },
+  value: { flexGrow: 1, maxWidth: '100%' },
 });

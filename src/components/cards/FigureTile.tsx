@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { spacing, type Tone } from '@/theme';
 import type { IconSource } from '../badges/Glyph';
 import { IconTile } from '../badges/IconTile';
@@ -8,6 +8,7 @@ import { Text } from '../text/Text';
 import { Card } from './Card';
 
 const LONGEST_LARGE_FIGURE = 8;
+const LABEL_LETTER_WIDTH = 9;
 
 interface Props {
   icon: IconSource;
@@ -27,11 +28,15 @@ export function FigureTile({
   caption,
   onPress,
 }: Props): ReactElement {
+  // The label moves under the icon rather than break a word.
+  const { fontScale } = useWindowDimensions();
+  const longestWord = Math.max(...label.split(' ').map(word => word.length));
+  const flexBasis = longestWord * LABEL_LETTER_WIDTH * fontScale;
   return (
     <Card onPress={onPress} style={styles.tile}>
-      <Row gap="small">
+      <Row gap="small" wraps>
         <IconTile icon={icon} tone={tone} size={32} />
-        <Text variant="label" style={styles.label}>
+        <Text variant="label" style={[styles.label, { flexBasis }]}>
           {label}
         </Text>
       </Row>
@@ -47,5 +52,5 @@ export function FigureTile({
 
 const styles = StyleSheet.create({
   tile: { flex: 1, gap: spacing.tight },
-  label: { flex: 1 },
+  label: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,12 +1,14 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes, spacing, type Tone } from '@/theme';
 import { Glyph, type IconSource } from '../badges/Glyph';
 import { IconTile } from '../badges/IconTile';
 import { Touchable } from '../buttons/Touchable';
-import { Column, Row } from '../layout/Flex';
+import { Row } from '../layout/Flex';
 import { Text } from '../text/Text';
+
+const LARGE_TEXT_SCALE = 1.2;
 
 export interface RecordRowProps {
   icon?: IconSource;
@@ -32,10 +34,12 @@ export function RecordRow({
   control,
   onPress,
 }: RecordRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const fit = fontScale < LARGE_TEXT_SCALE ? oneLine : wrapping;
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
-      <Column gap="hair" grows>
+      <View style={[styles.words, fit.words]}>
         {typeof title === 'string' ? (
           <Text variant="heading" numberOfLines={2}>
             {title}
@@ -48,8 +52,10 @@ export function RecordRow({
             {subtitle}
           </Text>
         ) : null}
-      </Column>
-      {trailing && <View style={styles.trailing}>{trailing}</View>}
+      </View>
+      {trailing && (
+        <View style={[styles.trailing, fit.trailing]}>{trailing}</View>
+      )}
       {onPress && !trailing && !control && (
         <Glyph icon={ChevronRight} color="inputEdge" />
       )}
@@ -58,11 +64,11 @@ export function RecordRow({
   return (
     <Row gap="tight">
       {onPress ? (
-        <Touchable onPress={onPress} style={styles.row}>
+        <Touchable onPress={onPress} style={[styles.row, fit.row]}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.row}>{content}</View>
+        <View style={[styles.row, fit.row]}>{content}</View>
       )}
       {control}
     </Row>
@@ -78,5 +84,19 @@ const styles = StyleSheet.create({
     minHeight: sizes.target,
     paddingVertical: 10,
   },
-  trailing: { alignItems: 'flex-end', gap: spacing.hair, maxWidth: '55%' },
+  words: { gap: spacing.hair },
+  trailing: { alignItems: 'flex-end', gap: spacing.hair },
+});
+
+const oneLine = StyleSheet.create({
+  row: { flexWrap: 'nowrap' },
+  words: { flex: 1 },
+  trailing: { maxWidth: '55%' },
+});
+
+/** With large text, a wide amount or pill moves under the title rather than squeeze it. */
+const wrapping = StyleSheet.create({
+  row: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: spacing.tight },
+  words: { flexGrow: 1, flexBasis: '40%' },
+  trailing: { maxWidth: '100%' },
 });

@@ -25,13 +25,18 @@ export function Column({
   );
 }
 
+interface RowProps extends Props {
+  /** On a phone, a lone child that both grows and shrinks never wraps. Give it a `maxWidth` instead. */
+  wraps?: boolean;
+}
+
 export function Row({
   gap = 'between',
   align = 'center',
   grows,
   wraps,
   children,
-}: Props & { wraps?: boolean }): ReactElement {
+}: RowProps): ReactElement {
   return (
     <View
       style={[

@@ -19,7 +19,7 @@ export const staff: Translation<typeof en.staff> = {
   noPasswordYet: 'Sin contraseña',
   add: 'Agregar persona',
   new: 'Nueva persona',
-  member: 'Miembro del personal',
+  member: 'Persona',
   edit: 'Editar persona',
   saved: 'Se guardó a {{name}}',
   person: 'Persona',

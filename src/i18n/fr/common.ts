@@ -37,7 +37,7 @@ export const common: Translation<typeof en.common> = {
   discardTitle: 'Abandonner vos modifications ?',
   discardMessage: 'Votre saisie n’a pas été enregistrée.',
   discard: 'Abandonner',
-  keepEditing: 'Continuer la saisie',
+  keepEditing: 'Reprendre',
   savedMeanwhile: 'Votre dernière modification a été enregistrée',
   perhapsNotSaved:
     'Votre dernière modification n’a peut-être pas été enregistrée. Vérifiez-la.',

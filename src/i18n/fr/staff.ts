@@ -19,7 +19,7 @@ export const staff: Translation<typeof en.staff> = {
   noPasswordYet: 'Sans mot de passe',
   add: 'Ajouter un membre',
   new: 'Nouveau membre',
-  member: 'Membre de l’équipe',
+  member: 'Membre',
   edit: 'Modifier le membre',
   saved: 'Fiche enregistrée : {{name}}',
   person: 'Personne',
