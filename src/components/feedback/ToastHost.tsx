@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStoreDispatch, useStoreState } from '@/store/hooks';
 import { toastHidden } from '@/store/toast.slice';
-import { corners, depth, motion, spacing } from '@/theme';
+import { colors, corners, depth, motion, spacing, tones } from '@/theme';
 import { Notice } from './Notice';
 
 /** Shows each toast, says it to a screen reader, and takes it away again. */
@@ -31,25 +31,28 @@ interface ToastProps {
   isCopy?: boolean;
 }
 
-/** Sits at the top, clear of the keyboard and of the buttons under the thumb. */
+/** Lies over the header, clear of the keyboard and of the buttons under the thumb. */
 export function Toast({ isCopy }: ToastProps): ReactElement | null {
   const message = useStoreState(state => state.toast.message);
-  const top = useSafeAreaInsets().top + spacing.between;
+  const top = useSafeAreaInsets().top + spacing.tight;
+  if (!message) {
+    return null;
+  }
+  const backgroundColor = colors[tones[message.tone].fill];
   return (
-    message && (
-      <View aria-hidden={isCopy} style={[styles.toast, { top }]}>
-        <Notice tone={message.tone} title={message.text} />
-      </View>
-    )
+    <View aria-hidden={isCopy} style={[styles.toast, { top, backgroundColor }]}>
+      <Notice tone={message.tone} title={message.text} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    left: spacing.side,
-    right: spacing.side,
-    borderRadius: corners.input,
+    left: spacing.between,
+    right: spacing.between,
+    paddingVertical: spacing.small,
+    borderRadius: corners.card,
     boxShadow: depth.raised,
     pointerEvents: 'none',
   },

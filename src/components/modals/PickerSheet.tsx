@@ -45,8 +45,11 @@ export function PickerSheet<Item extends { id: string }>({
         renderItem={item => (
           <RecordRow
             {...describe(item)}
+            // Given even when empty, or the row would promise a page with a chevron.
             control={
-              item.id === pickedId && <Glyph icon={Check} color="success" />
+              <View>
+                {item.id === pickedId && <Glyph icon={Check} color="success" />}
+              </View>
             }
             onPress={() => {
               onClose();

@@ -37,6 +37,8 @@ export function ReasonSheet<Result>({
   return (
     <ConfirmSheet
       isDestructive
+      // "Cancel" would stand beside "Cancel job".
+      cancelLabel={t('common.back')}
       {...sheet}
       save={form}
       confirm={{ label: confirmLabel, onPress: form.submit }}

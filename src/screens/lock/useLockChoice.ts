@@ -42,5 +42,9 @@ export function useLockChoice(): LockChoice {
   });
 
   // Someone who has removed their fingerprints can still turn the lock off.
-  return { isOn, isEnrolled, toggle: isEnrolled === false ? toggle : confirmToggle };
+  return {
+    isOn,
+    isEnrolled,
+    toggle: isEnrolled === false ? toggle : confirmToggle,
+  };
 }

@@ -4,7 +4,10 @@ import { usePlatform } from '@/platform/environment';
 import type { UnlockResult } from '@/platform/types';
 
 /** Opens the system's fingerprint prompt, unless it is open already. */
-export function usePrompt(title: string, onResult: (result: UnlockResult) => void): () => void {
+export function usePrompt(
+  title: string,
+  onResult: (result: UnlockResult) => void,
+): () => void {
   const { t } = useTranslation();
   const { biometrics } = usePlatform();
   const isOpen = useRef(false);
