@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Root } from '@/Root';
 import { fakePhone, type FakePhone } from '../fakes/fakePhone';
 import { fill, launchApp, launchAs, signInAs, startCompany, tap } from './app';
 import { clientFor } from './client';
@@ -52,6 +53,14 @@ export async function withLockOn() {
   await tap('Turn on the lock');
   await signedIn.phone.touchSensor('success');
   return signedIn;
+}
+
+/** Sets a fault. The app's time-out is cut short only now, and only where no reply will come. */
+export function breakServer(company: TestCompany, fault) {
+  if (fault === 'timeOut') {
+    screen.UNSAFE_getByType(Root).props.config.requestTimeoutMilliseconds = 50;
+  }
+  return company.setFault(fault);
 }
 
 /** Ends the phone's sign-in on the server, without telling the phone. */

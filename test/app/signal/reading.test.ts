@@ -2,14 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { restartApp, tap } from '../../support/app';
 import {
   BANNER,
+  breakServer,
   editJobAsOffice,
   NO_CONNECTION,
   storedKeys,
   technicianAtHome,
   untilGone,
 } from '../../support/onPhone';
-
-const SHORT_TIME_OUT = { requestTimeoutMilliseconds: 1500 };
 
 test('a cold start with no signal opens on saved data, with its time', async () => {
   const { company, phone } = await technicianAtHome();
@@ -77,8 +76,8 @@ describe.each([
   ['a 503', 'refuse', /The server had a problem/],
 ])('after %s', (_name, fault, message) => {
   test('what was on screen stays up under the banner', async () => {
-    const { company, phone } = await technicianAtHome(SHORT_TIME_OUT);
-    await company.setFault(fault);
+    const { company, phone } = await technicianAtHome();
+    await breakServer(company, fault);
 
     await phone.putAway(1);
 
@@ -87,8 +86,8 @@ describe.each([
   });
 
   test('a list that was never saved says why it is missing', async () => {
-    const { company } = await technicianAtHome(SHORT_TIME_OUT);
-    await company.setFault(fault);
+    const { company } = await technicianAtHome();
+    await breakServer(company, fault);
 
     await tap('Jobs');
     await tap('Completed');

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fill, restartApp, tap } from '../../support/app';
 import { holdReply, tapAndGoOn } from '../../support/holdReply';
 import {
+  breakServer,
   editJobAsOffice,
   NO_CONNECTION,
   storedKeys,
@@ -9,8 +10,8 @@ import {
 } from '../../support/onPhone';
 import { addVehicle } from '../../support/records';
 
-async function editingNotes(config) {
-  const app = await technicianAtHome(config);
+async function editingNotes() {
+  const app = await technicianAtHome();
   await tap(/Next job/);
   await fill('Notes', 'Behind the glove box');
   return app;
@@ -56,10 +57,8 @@ test.each([
 ])(
   'a save that meets %s says so and keeps the form',
   async (_name, fault, message) => {
-    const { company } = await editingNotes({
-      requestTimeoutMilliseconds: 1500,
-    });
-    await company.setFault(fault);
+    const { company } = await editingNotes();
+    await breakServer(company, fault);
 
     await tap('Save');
 
