@@ -111,6 +111,18 @@ test('an old draft says that its device has been marked faulty since', async () 
   expect(await screen.findByText('This device is marked faulty')).toBeVisible();
 });
 
+test('a device that an old draft shows as faulty is stopped before the confirm sheet', async () => {
+  const { company, phone, device } = await deviceInDraft();
+  await changeStatus(company, device, 'faulty');
+  await restartApp(company, phone);
+  await tap(/Next job/);
+  await screen.findByText('This device is marked faulty');
+
+  await tap('Complete install');
+
+  expect(screen.getByText(/Pick a unit that is in stock/)).toBeVisible();
+});
+
 test('an old draft offers to receive its device again if it has been deleted', async () => {
   const { company, phone, device } = await deviceInDraft();
   await company.admin.delete(`/devices/${device.id}`);

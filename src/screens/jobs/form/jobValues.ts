@@ -5,7 +5,8 @@ import type {
   JobType,
   PartOutcome,
 } from '@installbay/domain/jobs/types';
-import { refusal } from '@installbay/domain/refusals';
+import { refusal, type Refusal } from '@installbay/domain/refusals';
+import { whyNotFit } from '@installbay/domain/stock/availability';
 import { UNIT_KINDS, type Unit } from '@installbay/domain/stock/types';
 import type { FieldRefusals } from '@installbay/domain/validation';
 import type { Choice } from '@/components';
@@ -149,18 +150,27 @@ export function toCompletion(
 }
 
 /** A code that names no unit yet must not be dropped in silence. */
+function whyNotSend(entry: UnitEntry): Refusal | null {
+  switch (entry.state) {
+    case 'unchecked':
+      return refusal('unitUnchecked');
+    case 'typed':
+      return entry.text.trim() === '' ? null : refusal('unitUnpicked');
+    case 'picked':
+      return whyNotFit(entry.unit) ? refusal('unitUnpicked') : null;
+  }
+}
+
 export function unsettledUnits(
   values: JobValues,
   { areNeeded }: { areNeeded: boolean },
 ): FieldRefusals {
   const refusals: FieldRefusals = {};
   for (const kind of values.type === 'install' ? UNIT_KINDS : []) {
-    const entry = values[kind];
-    if (entry.state === 'unchecked') {
-      refusals[kind] = refusal('unitUnchecked');
-    } else if (entry.state === 'typed' && entry.text.trim() !== '') {
-      refusals[kind] = refusal('unitUnpicked');
-    } else if (entry.state === 'typed' && areNeeded) {
+    const reason = whyNotSend(values[kind]);
+    if (reason) {
+      refusals[kind] = reason;
+    } else if (areNeeded && !pickedUnit(values[kind])) {
       refusals[kind] = refusal('unitNeeded', { context: kind });
     }
   }
