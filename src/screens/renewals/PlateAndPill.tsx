@@ -20,4 +20,4 @@ export function PlateAndPill({ renewal }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ plate: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({ plate: { flexGrow: 1, maxWidth: '100%' } });
