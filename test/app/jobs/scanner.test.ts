@@ -86,3 +86,15 @@ test('the camera starts on coming back from allowing it in the settings', async 
 
   expect(await screen.findByLabelText('Turn the torch on')).toBeVisible();
 });
+
+test('when the server hangs, the scanner keeps the code and closes before the time-out', async () => {
+  const company = await startCompany();
+  const config = { requestTimeoutMilliseconds: 600_000 };
+  const { phone, device } = await openInstall(company, {}, { config });
+  await tap('Scan the device');
+  await company.setFault('timeOut');
+
+  await phone.show(device.imei);
+
+  expect(await screen.findByText('Not checked yet')).toBeVisible();
+});

@@ -9,8 +9,11 @@ interface LatestLookUp {
 }
 
 /** On a weak signal, the answer for a code that was cleared must not replace the unit scanned since. */
-export function useLatestLookUp(kind: UnitKind): LatestLookUp {
-  const ask = useLookUp();
+export function useLatestLookUp(
+  kind: UnitKind,
+  mostMilliseconds?: number,
+): LatestLookUp {
+  const ask = useLookUp(mostMilliseconds);
   const awaited = useRef<Promise<LookUpResult> | null>(null);
 
   async function lookUp(code: string): Promise<LookUpResult | null> {

@@ -11,6 +11,9 @@ import type { UnitEntry } from './jobValues';
 import { useLatestLookUp } from './useLatestLookUp';
 import { useUnitJudge } from './useUnitJudge';
 
+/** How long someone holding the camera waits. The code is then kept, and checked in the background. */
+const PATIENCE_MILLISECONDS = 4000;
+
 export interface UnitBinding extends FieldBinding<UnitEntry> {
   kind: UnitKind;
   /** Null while the job is being booked. */
@@ -33,7 +36,10 @@ export function useUnitEntry(
   onReceive: (unknown: UnknownUnit) => void,
 ): Entering {
   const { t } = useTranslation();
-  const { lookUp, forget } = useLatestLookUp(kind);
+  const { lookUp, forget } = useLatestLookUp(
+    kind,
+    value.state === 'typed' ? PATIENCE_MILLISECONDS : undefined,
+  );
   const judge = useUnitJudge({
     kind,
     jobId,
