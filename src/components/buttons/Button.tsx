@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, corners, sizes, spacing, type ColorName } from '@/theme';
 import { Glyph, type IconSource } from '../badges/Glyph';
 import { Text } from '../text/Text';
+import { useIsLargeText } from '../text/useIsLargeText';
 import { Touchable } from './Touchable';
 
 const INK = {
@@ -45,6 +46,7 @@ export function Button({
   spokenLabel,
 }: Props): ReactElement {
   const ink = INK[look];
+  const showsIcon = !useIsLargeText() && !isBusy;
   return (
     <Touchable
       aria-label={spokenLabel ?? label}
@@ -60,7 +62,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator color={colors[ink]} />}
-      {!isBusy && icon && <Glyph icon={icon} color={ink} />}
+      {showsIcon && icon && <Glyph icon={icon} color={ink} />}
       <Text variant="heading" color={ink} align="center" style={styles.label}>
         {label}
       </Text>

@@ -1,14 +1,13 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { sizes, spacing, type Tone } from '@/theme';
 import { Glyph, type IconSource } from '../badges/Glyph';
 import { IconTile } from '../badges/IconTile';
 import { Touchable } from '../buttons/Touchable';
 import { Row } from '../layout/Flex';
 import { Text } from '../text/Text';
-
-const LARGE_TEXT_SCALE = 1.2;
+import { useIsLargeText } from '../text/useIsLargeText';
 
 export interface RecordRowProps {
   icon?: IconSource;
@@ -34,8 +33,7 @@ export function RecordRow({
   control,
   onPress,
 }: RecordRowProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const fit = fontScale < LARGE_TEXT_SCALE ? oneLine : wrapping;
+  const fit = useIsLargeText() ? wrapping : oneLine;
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
