@@ -11,7 +11,13 @@ const forbidImports = (...group) => ({
       ],
       patterns: [
         {
-          group: ['**/dev/**', '**/test/**', '**/bench/**', ...group],
+          group: [
+            '**/dev/**',
+            '**/test/**',
+            '**/bench/**',
+            '**/scripts/**',
+            ...group,
+          ],
           message: 'Imports run one way: see docs/architecture.md.',
         },
       ],
@@ -132,10 +138,6 @@ module.exports = {
     { files: ['src/**', 'domain/**', 'App.tsx'], rules: phoneRules },
     { files: ['scripts/**'], env: { node: true } },
     { files: ['dev/**', 'bench/**'], env: { node: true, browser: true } },
-    {
-      files: ['test/**'],
-      env: { jest: true, node: true },
-      rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
-    },
+    { files: ['test/**'], env: { jest: true, node: true } },
   ],
 };

@@ -2,7 +2,7 @@ import { toMoney, type Money } from './money';
 import { refusal, type Refusal } from './refusals';
 import { toPlainText } from './text';
 
-export type AmountReading = { amount: Money } | { refusal: Refusal };
+type AmountReading = { amount: Money } | { refusal: Refusal };
 
 const WITH_DECIMALS = /^(.*)([.,])(\d{0,2})$/;
 const ONE_MARK_BEFORE_THREE_DIGITS = /^\d{1,3}([.,])\d{3}$/;

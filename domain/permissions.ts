@@ -73,14 +73,7 @@ export function togglePermission(
     : withNeeded([...permissions, toggled]);
 }
 
-export const STARTING_ROLE_KEYS = [
-  'admin',
-  'office',
-  'technician',
-  'storekeeper',
-] as const;
-
-export type StartingRole = (typeof STARTING_ROLE_KEYS)[number];
+export type StartingRole = 'admin' | 'office' | 'technician' | 'storekeeper';
 
 export const STARTING_ROLES: Record<StartingRole, Permission[]> = {
   admin: [...PERMISSIONS],

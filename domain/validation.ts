@@ -5,7 +5,7 @@ import { refusal, type Refusal, type RefusalCode } from './refusals';
 /** Keyed by the field's path, such as `name` or `lines.0.qty`. */
 export type FieldRefusals = Record<string, Refusal>;
 
-export type Checked<Output> = { output: Output } | { fields: FieldRefusals };
+type Checked<Output> = { output: Output } | { fields: FieldRefusals };
 
 export function checkInput<Output>(
   schema: v.GenericSchema<unknown, Output>,

@@ -1,13 +1,9 @@
-import type { FastifyInstance, FastifyServerOptions } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import { mountSignInRoutes } from './auth/signInRoutes';
 import type { Books } from './context';
-import { createHttpServer } from './http/createHttpServer';
+import { createHttpServer, type ServerOptions } from './http/createHttpServer';
 import { mountRoute } from './http/mountRoute';
 import { companyRoutes } from './routes';
-
-export interface ServerOptions extends FastifyServerOptions {
-  clock?: () => Date;
-}
 
 /** Builds one company's server without listening, so that tests run the real one. */
 export function buildCompanyServer(

@@ -4,7 +4,6 @@ import { commissionRoutes } from './commissions/routes';
 import { customerRoutes } from './customers/routes';
 import { homeRoutes } from './home/routes';
 import type { Route } from './http/route';
-import { aheadRoutes } from './jobs/ahead';
 import { jobRoutes } from './jobs/routes';
 import { renewalRoutes } from './renewals/routes';
 import { reportRoutes } from './reports/routes';
@@ -13,7 +12,6 @@ import { stockRoutes } from './stock/routes';
 import { vehicleRoutes } from './vehicles/routes';
 
 export const companyRoutes: Route[] = [
-  ...aheadRoutes,
   ...authRoutes,
   ...billingRoutes,
   ...commissionRoutes,

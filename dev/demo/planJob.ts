@@ -14,6 +14,15 @@ export interface Visit {
   technician: Person;
 }
 
+export function someVisit(story: Story, type: JobType, day: number): Visit {
+  return {
+    type,
+    day,
+    hour: story.dice.between(8, 15),
+    technician: story.someone('technician'),
+  };
+}
+
 /** The office books the visit the evening before, or yesterday if it is still to come. */
 export function planBooking(
   story: Story,

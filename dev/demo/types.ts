@@ -12,7 +12,7 @@ export interface DemoCompany {
   business?: Business;
 }
 
-export interface DemoLogin extends Login {
+interface DemoLogin extends Login {
   role: StartingRole;
 }
 

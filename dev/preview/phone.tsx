@@ -2,7 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import type { Config } from '@/config';
 import { Root } from '@/Root';
-import { version } from '../../package.json';
+import { version } from '../../app.json';
 import './phone.css';
 import { standIns } from './standIns';
 

@@ -1,6 +1,6 @@
 import type { Home } from './types';
 
-export type HomeFocus = 'field' | 'office' | 'stock' | 'none';
+type HomeFocus = 'field' | 'office' | 'stock' | 'none';
 
 /** What a person's Home leads with. Roles can be edited, so it follows from what they may see. */
 export function focusOf(home: Home): HomeFocus {

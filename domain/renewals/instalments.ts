@@ -1,6 +1,6 @@
 import { isMoreThan, subtract, sumOf, type Money } from '../money';
 
-export interface InstalmentProgress {
+interface InstalmentProgress {
   paid: Money;
   left: Money;
   isCovered: boolean;

@@ -3,7 +3,7 @@ import { addDays, addMonths, type Day } from '../days';
 const DUE_WITHIN_DAYS = 30;
 const RENEWAL_MONTHS = 12;
 
-export type RenewalState = 'overdue' | 'due' | 'current';
+type RenewalState = 'overdue' | 'due' | 'current';
 
 export function lastDueDay(today: Day): Day {
   return addDays(today, DUE_WITHIN_DAYS);

@@ -14,5 +14,3 @@ export const reportRequestSchema = v.object({
     ),
   ),
 });
-
-export type ReportRequest = v.InferOutput<typeof reportRequestSchema>;

@@ -5,7 +5,7 @@ import type { UnitKind } from './types';
 export type CodeLook =
   'imei' | 'iccid' | 'rounded' | 'link' | 'productBarcode' | 'number' | 'text';
 
-export interface CodeReading {
+interface CodeReading {
   /** The code without a scanner's prefix or control characters. */
   text: string;
   /** The IMEIs and ICCIDs in it, each once. */

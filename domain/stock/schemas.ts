@@ -31,7 +31,7 @@ function identifier(kind: UnitKind): v.GenericSchema<string, string> {
   );
 }
 
-export const deviceSchema = v.object({
+const deviceSchema = v.object({
   imei: identifier('device'),
   model: name,
   serial: optional(shortText),
@@ -39,7 +39,7 @@ export const deviceSchema = v.object({
 
 export type DeviceInput = v.InferOutput<typeof deviceSchema>;
 
-export const simSchema = v.object({
+const simSchema = v.object({
   iccid: identifier('sim'),
   operator: name,
   msisdn: optional(phone),

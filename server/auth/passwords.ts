@@ -5,8 +5,7 @@ import { randomInt } from 'node:crypto';
 const HASH_COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 
 // Without the letters and digits that look alike, as it is read out or copied by hand.
-// That includes x, which the app's typeface draws as × after a digit.
-const READABLE_CHARACTERS = 'abcdefghjkmnpqrstuvwyz23456789';
+const READABLE_CHARACTERS = 'abcdefghjkmnpqrstuvwxyz23456789';
 
 export function hashPassword(password: string): Promise<string> {
   return argon2.hash(password, HASH_COST);

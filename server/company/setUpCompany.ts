@@ -15,7 +15,7 @@ export interface FirstAdmin {
   mustChangePassword: boolean;
 }
 
-export interface NewCompany {
+interface NewCompany {
   adminId: string;
   roleIds: Record<StartingRole, string>;
 }

@@ -20,6 +20,11 @@ declare module 'fastify' {
   }
 }
 
+export interface ServerOptions extends FastifyServerOptions {
+  clock?: () => Date;
+}
+
+/** How long a phone may take to send its request. */
 const SENDING_MILLISECONDS = 120_000;
 
 export const OPEN_TO_ANYONE = { config: { allow: 'anyone' } } as const;

@@ -4,7 +4,7 @@ import type { FastifyError } from 'fastify';
 import { NoResultError } from 'kysely';
 import { conflict, notFound, RefusedError } from './errors';
 
-export interface ErrorReply {
+interface ErrorReply {
   code: string;
   message: string;
   fields?: Record<string, string>;

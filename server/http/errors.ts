@@ -38,7 +38,7 @@ export function notFound(): RefusedError {
   return new RefusedError(404, refusal('notFound'));
 }
 
-/** A record's state is in the way. With a field, the app shows the reason under it. */
+/** Sound input that the records, as they stand, do not allow. With a field, the app shows the reason under it. */
 export function conflict(reason: Refusal, field?: string): RefusedError {
   return new RefusedError(409, reason, field ? { [field]: reason } : undefined);
 }

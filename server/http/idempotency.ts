@@ -5,8 +5,6 @@ import { hash } from 'node:crypto';
 import type { Context } from '../context';
 import { invalid, RefusedError } from './errors';
 
-const SECRET_FIELDS = ['currentPassword', 'newPassword', 'oneTimePassword'];
-
 /**
  * Does the work once for each `Idempotency-Key`, and replays its reply after that.
  * The key is written in the work's own transaction, so a refusal stores nothing.
@@ -33,7 +31,7 @@ export async function runOnce(
   const result = await work();
   await context.db
     .updateTable('idempotencyKeys')
-    .set({ reply: withoutSecrets(result ?? {}) })
+    .set({ reply: withoutPassword(result ?? {}) })
     .where('staffId', '=', context.staff.id)
     .where('key', '=', key)
     .execute();
@@ -42,7 +40,7 @@ export async function runOnce(
 
 function hashOf({ method, url, body }: FastifyRequest): string {
   try {
-    return hash('sha256', withoutSecrets([method, url, body]));
+    return hash('sha256', JSON.stringify([method, url, body]));
   } catch {
     // JSON can be parsed to a depth at which it can no longer be written.
     throw new RefusedError(422, refusal('unreadableRequest'));
@@ -81,8 +79,8 @@ async function replay(
   return JSON.parse(first.reply ?? '{}');
 }
 
-function withoutSecrets(value: unknown): string {
-  return JSON.stringify(value, (field, content) =>
-    SECRET_FIELDS.includes(field) ? undefined : content,
+function withoutPassword(reply: unknown): string {
+  return JSON.stringify(reply, (field, content) =>
+    field === 'oneTimePassword' ? undefined : content,
   );
 }

@@ -40,7 +40,7 @@ export class FileReply {
     /** Made by us, never from people's text: it goes into a header. */
     readonly name: string,
     readonly type: string,
-    readonly content: Readable | Buffer,
+    readonly content: Readable,
   ) {}
 }
 

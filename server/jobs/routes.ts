@@ -13,6 +13,7 @@ import { cancelJob } from './cancelJob';
 import { completeJob } from './completeJob';
 import { editJob } from './editJob';
 import { getJobDetail } from './getJobDetail';
+import { listJobsAhead } from './listJobsAhead';
 import { listJobs } from './queries';
 import { listTechnicians } from './technicians';
 import { undoJob } from './undoJob';
@@ -24,6 +25,13 @@ export const jobRoutes: Route[] = [
     allow: JOB_PERMISSIONS,
     input: jobFilterSchema,
     handle: (context, { input }) => listJobs(context, input),
+  }),
+  route({
+    method: 'GET',
+    path: '/jobs/ahead',
+    allow: ['jobs.work'],
+    input: noInput,
+    handle: listJobsAhead,
   }),
   route({
     method: 'GET',

@@ -8,7 +8,7 @@ export interface Frame extends Lane {
   bottom: number;
 }
 
-export type Page = { band: Band; top: number }[];
+type Page = { band: Band; top: number }[];
 
 const GAP_BETWEEN_TABLES = 16;
 

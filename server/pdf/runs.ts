@@ -7,7 +7,7 @@ export interface Run {
   face: Face;
 }
 
-export type Direction = 'ltr' | 'rtl';
+type Direction = 'ltr' | 'rtl';
 
 const bidi = createBidi();
 

@@ -1,7 +1,10 @@
 import { quoteRequestSchema } from '@installbay/domain/quotes/schemas';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { ServerOptions } from '../companyServer';
-import { createHttpServer, OPEN_TO_ANYONE } from '../http/createHttpServer';
+import {
+  createHttpServer,
+  OPEN_TO_ANYONE,
+  type ServerOptions,
+} from '../http/createHttpServer';
 import { english } from '../http/english';
 import { parseOrRefuse } from '../http/errors';
 import { countAttempt, type Attempt } from '../throttle/attempts';

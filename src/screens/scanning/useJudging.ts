@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import type { NoticeProps } from '@/components';
 import type { Judgement, Verdict } from './verdict';
 
-export interface Judging {
+interface Judging {
   isBusy: boolean;
   /** The standing refusal or question, ready to show. */
   notice: NoticeProps | null;

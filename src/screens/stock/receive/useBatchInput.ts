@@ -20,7 +20,7 @@ import type { Sighting } from '@/screens/scanning/CameraPane';
 import { useVerdicts } from '@/screens/scanning/useVerdicts';
 import type { BatchDraft } from './useBatch';
 
-export interface BatchInput {
+interface BatchInput {
   /** What there is to say about the latest scan or paste. */
   notice: NoticeProps | null;
   addSighting(sighting: Sighting): void;

@@ -1,12 +1,11 @@
 import type { JobsAhead } from '@installbay/domain/jobs/ahead';
 import { LIMITS } from '@installbay/domain/limits';
 import type { Context } from '../context';
-import { noInput, route, type Route } from '../http/route';
 import { findUnits } from '../stock/queries';
 import { listJobs } from './queries';
 
 /** For a phone to save in one request, so that each job opens where there is no signal. */
-async function listJobsAhead(context: Context): Promise<JobsAhead> {
+export async function listJobsAhead(context: Context): Promise<JobsAhead> {
   const { staff } = context;
   const page = await listJobs(context, {
     status: 'scheduled',
@@ -26,13 +25,3 @@ async function listJobsAhead(context: Context): Promise<JobsAhead> {
   }));
   return { ...page, items };
 }
-
-export const aheadRoutes: Route[] = [
-  route({
-    method: 'GET',
-    path: '/jobs/ahead',
-    allow: ['jobs.work'],
-    input: noInput,
-    handle: listJobsAhead,
-  }),
-];
