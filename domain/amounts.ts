@@ -15,7 +15,7 @@ export function decimalMarkOf(locale: string): '.' | ',' {
 
 /**
  * Reads an amount as people type it. Either mark may start the decimals,
- * because the keypad types the phone's mark, which may not be the company's.
+ * because the keypad types the phone's mark, whatever the company's is.
  */
 export function readAmount(typed: string, locale: string): AmountReading {
   const text = toPlainText(typed).replace(/٫/g, '.').replace(/٬/g, ' ').trim();

@@ -22,7 +22,7 @@ export function addDays(day: Day, count: number): Day {
   return dayjs.utc(day).add(count, 'day').format(DAY_FORMAT);
 }
 
-/** Stops at the end of a shorter month: 12 months after 29 February is 28 February. */
+/** Stops at the end of a shorter month, so 31 January plus one is the last of February. */
 export function addMonths(day: Day, count: number): Day {
   return dayjs.utc(day).add(count, 'month').format(DAY_FORMAT);
 }

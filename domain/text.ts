@@ -28,7 +28,7 @@ export function nameKey(name: string): string {
     .toLowerCase();
 }
 
-/** Plates and serials compare without case, spaces or hyphens. */
+/** Plates and serials match however they are spaced, hyphenated or capitalised. */
 export function codeKey(code: string): string {
   return toPlainText(code)
     .replace(/[\s\u2010-\u2015-]/g, '')

@@ -11,7 +11,7 @@ export default defineConfig({
   define,
   plugins: [babel({ plugins: ['react-native-worklets/plugin'] })],
   resolve: {
-    // The renderer is the only library that is mapped. Stand-ins are handed to Root.
+    // Add no other alias: phone.tsx hands the stand-ins to Root.
     alias: { 'react-native': 'react-native-web' },
     extensions,
     tsconfigPaths: true,

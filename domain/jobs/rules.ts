@@ -69,7 +69,7 @@ export function whyNotChange(job: Job): Refusal | null {
   return null;
 }
 
-/** An existing expiry is kept, so that replacing a tracker gives no free year. */
+/** Only a first install starts a year. Otherwise a swap would renew the vehicle unpaid. */
 export function expiryAfterInstall(expiry: Day | null, today: Day): Day {
   return expiry ?? renewedExpiry(null, today);
 }

@@ -16,7 +16,7 @@ export function renewalState(expiry: Day, today: Day): RenewalState {
   return expiry <= lastDueDay(today) ? 'due' : 'current';
 }
 
-/** A year from the later of the old expiry and today. */
+/** Renewing early loses no days, and renewing late starts the year today. */
 export function renewedExpiry(expiry: Day | null, today: Day): Day {
   const start = expiry && expiry > today ? expiry : today;
   return addMonths(start, RENEWAL_MONTHS);

@@ -49,7 +49,7 @@ export interface Renewal {
 }
 
 export interface RenewalDetail extends Renewal, Omit<Vehicle, 'renewalFee'> {
-  /** Made since the expiry last moved. Left out for someone who may not see billing. */
+  /** Towards the coming year only. Left out for someone who may not see billing. */
   partPayments?: Payment[];
 }
 

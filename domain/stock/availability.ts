@@ -18,7 +18,7 @@ export function whereabouts(unit: Unit): Refusal {
   });
 }
 
-/** Another job's hold does not stop a fitting: the unit in the technician's hand wins. */
+/** Another job's hold does not stop a fitting, because this technician has the unit. */
 export function whyNotFit(unit: Unit): Refusal | null {
   return unit.status === 'in_stock' ? null : whereabouts(unit);
 }

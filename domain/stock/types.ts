@@ -56,7 +56,7 @@ export interface Hold {
 export type UnitDetail = Unit & {
   hold: Hold | null;
   installCount: number;
-  /** False while its receipt is its only movement and no job names it. */
+  /** True once it has moved again after its receipt, or has been put on a job. */
   hasHistory: boolean;
 };
 

@@ -4,7 +4,7 @@ import { pageSchema } from '../paging';
 import { because } from '../refusals';
 import { codeKey } from '../text';
 
-/** It has no expiry, so that saving a stale form cannot erase a paid year. */
+/** It has no expiry, as a renewal may be paid while the form is open. */
 export const vehicleSchema = v.object({
   plate: v.pipe(
     name,

@@ -3,7 +3,7 @@ import { lockRows } from '../database/locks';
 import { getCustomerDetail } from './getCustomerDetail';
 import { setDeletedAt } from './setDeletedAt';
 
-/** A customer with any history is only marked, so that their records and their debt remain. */
+/** Their records and their debt must remain, so someone who has either is only marked. */
 export async function deleteCustomer(
   context: Context,
   id: string,

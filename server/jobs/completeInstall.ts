@@ -61,7 +61,7 @@ export async function completeInstall(
   return { deviceId: device.id, simId: sim.id, alreadyFitted, expirySet };
 }
 
-/** A tracker that went in before the app was used has an expiry of its own. */
+/** An already fitted tracker's year did not start today, so its real expiry is needed. */
 function checkRealExpiry({ role }: Context, job: Job, input: Completion): Day {
   if (!can(role, 'jobs.assign')) {
     throw notAllowed();

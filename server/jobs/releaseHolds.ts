@@ -3,7 +3,7 @@ import type { Unit } from '@installbay/domain/stock/types';
 import type { Context } from '../context';
 import { lockRows } from '../database/locks';
 
-/** The unit in the technician's hand wins: any other job that booked it loses it. */
+/** Takes these units off the other scheduled jobs that had booked them. */
 export async function releaseHolds(
   { db }: Context,
   job: Job,
