@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { launchAs, startCompany, tap } from '../../support/app';
+import { addInvoice } from '../../support/billing';
+import { NOW } from '../../support/company';
 import { fitTracker } from '../../support/records';
 import { openReport } from './openReport';
 
@@ -71,4 +73,14 @@ test('someone without reports.view has no Reports in More', async () => {
 
   expect(await screen.findByText('Sign out')).toBeVisible();
   expect(screen.queryByText('Reports')).toBeNull();
+});
+
+test('Receivables opens on all dates, so that an old debt counts as it does on Home', async () => {
+  const company = await startCompany({ now: '2026-12-20T06:00:00Z' });
+  const invoice = await addInvoice(company);
+  await company.setTime(NOW);
+
+  await openReport(company, 'Receivables');
+
+  expect(await screen.findByText(new RegExp(invoice.number))).toBeVisible();
 });

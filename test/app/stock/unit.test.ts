@@ -86,3 +86,15 @@ test('a technician sees a unit but no way to change it', async () => {
     screen.queryByRole('button', { name: /Edit|Mark|More actions/ }),
   ).toBeNull();
 });
+
+test('a device that a job names can be marked returned, but not deleted', async () => {
+  const { company, device } = await companyWithDevice();
+  await bookInstall(company, { device, booking: { deviceId: device.id } });
+  await openDevice(company);
+  await screen.findByRole('button', { name: 'Mark returned' });
+
+  await tap('More actions');
+
+  await screen.findByText('Mark lost');
+  expect(screen.queryByText('Delete')).toBeNull();
+});

@@ -72,3 +72,29 @@ test.each([
     body: { message: 'A request can be 1 MB at most' },
   });
 });
+
+test.each([
+  ['/customers', 'name', 'Use at most 200 characters', 'x'.repeat(201)],
+  [
+    '/payments',
+    'amount',
+    'An amount must be under 1,000,000,000,000',
+    '1000000000000',
+  ],
+])('%s refuses its %s with “%s”', async (path, field, message, value) => {
+  const { admin } = await startCompany();
+
+  expect(await admin.post(path, { [field]: value })).toMatchObject({
+    status: 422,
+    body: { fields: { [field]: message } },
+  });
+});
+
+test('a page of 101 rows is refused, naming the limit', async () => {
+  const { admin } = await startCompany();
+
+  expect(await admin.get('/customers?limit=101')).toMatchObject({
+    status: 422,
+    body: { fields: { limit: 'The most allowed is 100' } },
+  });
+});

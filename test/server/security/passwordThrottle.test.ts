@@ -99,15 +99,23 @@ test.each([
   },
 );
 
-test('two processes share the limit, and believe no forwarded address unless told to', async () => {
+test('two processes share the limit', async () => {
   const company = await startHostedCompany();
   const servers = await Promise.all([addProcess(company), addProcess(company)]);
 
   expect(
     await countStatuses(20, turn =>
-      guessFrom(servers[turn % 2], `192.0.2.${turn}`),
+      trySignIn(servers[turn % 2], EMAIL, 'a guess'),
     ),
   ).toEqual({ 401: 10, 429: 10 });
+});
+
+test('with no trusted proxy, a forwarded address earns no more guesses', async () => {
+  const server = await addProcess(await startHostedCompany());
+
+  expect(
+    await countStatuses(11, turn => guessFrom(server, `192.0.2.${turn}`)),
+  ).toEqual({ 401: 10, 429: 1 });
 });
 
 test('behind a trusted proxy, a guesser locks out only their own address', async () => {

@@ -79,3 +79,11 @@ test('a SIM is not found among devices', async () => {
 
   expect((await company.admin.get(`/devices/${sim.id}`)).status).toBe(404);
 });
+
+test('a storekeeper, who may not open vehicles, still sees the plate of a fitted unit', async () => {
+  const company = await startCompany();
+  const { device, vehicle } = await fitTracker(company);
+  const storekeeper = await company.addStaff('storekeeper');
+
+  expect((await storekeeper.read(pathOf(device))).plate).toBe(vehicle.plate);
+});

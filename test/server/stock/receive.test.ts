@@ -142,3 +142,14 @@ test('checking 1,000 identifiers gives only the known units', async () => {
 
   expect(known).toEqual([device]);
 });
+
+test.each([
+  ['/devices', ['imei', 'model']],
+  ['/sims', ['iccid', 'operator']],
+])('%s needs only %j', async (path, needed) => {
+  const { admin } = await startCompany();
+
+  const { body } = await admin.post(path, {});
+
+  expect(Object.keys(body.fields)).toEqual(needed);
+});
