@@ -2,7 +2,7 @@ import type { PaymentFilter } from '@installbay/domain/billing/schemas';
 import type { Payment, PaymentDetail } from '@installbay/domain/billing/types';
 import type { Page } from '@installbay/domain/paging';
 import { can } from '@installbay/domain/permissions';
-import { sql, type Nullable, type SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { searchedNumber } from '../company/numbers';
 import type { Context } from '../context';
 import { customerMatches } from '../customers/queries';
@@ -11,10 +11,9 @@ import { narrowed } from '../database/search';
 import type { Tables } from '../database/tables';
 import { staffName } from '../staff/staffName';
 
-type Optional = 'invoices' | 'vehicles';
 type PaymentQuery = SelectQueryBuilder<
-  Omit<Tables, Optional> & { [Name in Optional]: Nullable<Tables[Name]> },
-  'payments' | 'customers' | Optional,
+  Tables,
+  'payments' | 'customers',
   Payment
 >;
 
@@ -29,17 +28,22 @@ export function selectPayments({ db }: Context): PaymentQuery {
   return db
     .selectFrom('payments')
     .innerJoin('customers', 'customers.id', 'payments.customerId')
-    .leftJoin('invoices', 'invoices.id', 'payments.invoiceId')
-    .leftJoin('vehicles', 'vehicles.id', 'payments.vehicleId')
-    .select([
+    .select(({ selectFrom }) => [
       'payments.id',
       'payments.number',
       'payments.customerId',
       'customers.name as customerName',
       'payments.invoiceId',
-      'invoices.number as invoiceNumber',
+      // Subqueries rather than joins, so that only the rows of the page are looked up.
+      selectFrom('invoices')
+        .select('invoices.number')
+        .whereRef('invoices.id', '=', 'payments.invoiceId')
+        .as('invoiceNumber'),
       'payments.vehicleId',
-      'vehicles.plate',
+      selectFrom('vehicles')
+        .select('vehicles.plate')
+        .whereRef('vehicles.id', '=', 'payments.vehicleId')
+        .as('plate'),
       'payments.amount',
       'payments.method',
       'payments.paidAt',
@@ -58,7 +62,10 @@ export async function getPayment(
 ): Promise<PaymentDetail> {
   const { commission, ...payment } = await selectPayments(context)
     .select(({ selectFrom }) => [
-      'invoices.balance as invoiceBalance',
+      selectFrom('invoices')
+        .select('invoices.balance')
+        .whereRef('invoices.id', '=', 'payments.invoiceId')
+        .as('invoiceBalance'),
       staffName('payments.reversedBy').as('reversedByName'),
       'payments.reverseReason',
       selectFrom('commissions')

@@ -64,7 +64,7 @@ async function countScheduledJobs(
     .selectFrom('jobs')
     .select(({ fn }) => fn.countAll<number>().as('count'))
     .where('customerId', '=', customerId)
-    .where('status', '=', 'scheduled')
+    .where('status', '=', sql.lit('scheduled'))
     .executeTakeFirstOrThrow();
   return count;
 }

@@ -5,6 +5,7 @@ import type {
   CustomerSummary,
 } from '@installbay/domain/customers/types';
 import type { Money } from '@installbay/domain/money';
+import type { Page } from '@installbay/domain/paging';
 import { can } from '@installbay/domain/permissions';
 import { digitsOf, nameKey, searchedDigits } from '@installbay/domain/text';
 import {
@@ -96,19 +97,26 @@ export async function listCustomers(
   context: Context,
   filter: CustomerFilter,
 ): Promise<CustomerPage> {
-  const customers = filterCustomers(context, filter);
   const isNarrowed = Boolean(filter.q || filter.phone || filter.deleted);
   const [page, { count }] = await Promise.all([
-    readPage(
-      customers,
-      { by: 'nameKey', type: 'text', id: 'id', direction: 'asc' },
-      filter,
-    ),
+    pageOfCustomers(context, filter),
     isNarrowed
-      ? countRows(customers)
+      ? countRows(filterCustomers(context, filter))
       : selectTotal(context.db, 'customers').executeTakeFirstOrThrow(),
   ]);
   return { ...page, count };
+}
+
+/** The list without its count. */
+export function pageOfCustomers(
+  context: Context,
+  filter: CustomerFilter,
+): Promise<Page<CustomerSummary>> {
+  return readPage(
+    filterCustomers(context, filter),
+    { by: 'nameKey', type: 'text', id: 'id', direction: 'asc' },
+    filter,
+  );
 }
 
 function countRows(

@@ -55,7 +55,8 @@ export async function readPage<
     .execute();
   const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
   const nextCursor = lastRow ? writeCursor(lastRow.id, lastRow.pageKey) : null;
-  const items = rows.slice(0, limit).map(({ pageKey, ...item }) => item as Row);
+  const items = rows.slice(0, limit);
+  items.forEach(item => delete item.pageKey);
   return { items, nextCursor };
 }
 

@@ -23,6 +23,9 @@ export function withPreparedStatements(pool: pg.Pool): PostgresPool {
 function nameOf(text: string, values: unknown[]): string | undefined {
   // The best plan for a search depends on what was typed.
   const isSearch = text.includes(' like ');
-  const isReused = values.length > 0 && values.length <= MOST_PARAMETERS;
+  // A migration has no parameters, and holds several statements, which cannot be prepared.
+  const isReused =
+    values.length <= MOST_PARAMETERS &&
+    (values.length > 0 || text.startsWith('select'));
   return isReused && !isSearch ? hash('sha256', text, 'base64url') : undefined;
 }

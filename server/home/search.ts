@@ -8,10 +8,10 @@ import {
 import type { Page, PageRequest } from '@installbay/domain/paging';
 import { listInvoices } from '../billing/invoiceQueries';
 import type { Context } from '../context';
-import { listCustomers } from '../customers/queries';
+import { pageOfCustomers } from '../customers/queries';
 import { notAllowed } from '../http/errors';
-import { listJobs } from '../jobs/queries';
-import { listUnits } from '../stock/queries';
+import { pageOfJobs } from '../jobs/queries';
+import { pageOfUnits } from '../stock/queries';
 import { listVehicles } from '../vehicles/queries';
 
 const MATCHES_OF_EACH_KIND = 4;
@@ -56,16 +56,16 @@ async function findMatches(
 ): Promise<Page<Match>> {
   switch (kind) {
     case 'customer':
-      return asMatches(kind, await listCustomers(context, request));
+      return asMatches(kind, await pageOfCustomers(context, request));
     case 'vehicle':
       return asMatches(kind, await listVehicles(context, request));
     case 'job':
-      return asMatches(kind, await listJobs(context, request));
+      return asMatches(kind, await pageOfJobs(context, request));
     case 'invoice':
       return asMatches(kind, await listInvoices(context, request));
     case 'device':
     case 'sim':
-      return asMatches(kind, await listUnits(context, kind, request));
+      return asMatches(kind, await pageOfUnits(context, kind, request));
   }
 }
 

@@ -1,5 +1,6 @@
 import type { JobFilter } from '@installbay/domain/jobs/schemas';
 import type { Job, JobPage, JobStatus } from '@installbay/domain/jobs/types';
+import type { Page } from '@installbay/domain/paging';
 import { can } from '@installbay/domain/permissions';
 import {
   expressionBuilder,
@@ -83,21 +84,37 @@ export async function listJobs(
   context: Context,
   filter: JobFilter,
 ): Promise<JobPage> {
-  const { status, day } = filter;
   const isWanted = await conditionFor(context, filter);
+  const [page, scheduledCount, completedCount] = await Promise.all([
+    readJobs(context, filter, isWanted),
+    countJobs(context, 'scheduled', isWanted),
+    filter.day ? countJobs(context, 'completed', isWanted) : undefined,
+  ]);
+  return { ...page, scheduledCount, completedCount };
+}
+
+/** The list without its counts. */
+export async function pageOfJobs(
+  context: Context,
+  filter: JobFilter,
+): Promise<Page<Job>> {
+  return readJobs(context, filter, await conditionFor(context, filter));
+}
+
+function readJobs(
+  context: Context,
+  filter: JobFilter,
+  isWanted: Expression<SqlBool>,
+): Promise<Page<Job>> {
+  const { status } = filter;
   const jobs = selectJobs(context).where(isWanted);
   // Work to come starts with the most urgent, and history with the latest.
   const direction = status === 'scheduled' ? 'asc' : 'desc';
-  const [page, scheduledCount, completedCount] = await Promise.all([
-    readPage(
-      status ? jobs.where('jobs.status', '=', status) : jobs,
-      { by: 'jobs.datedAt', type: 'instant', id: 'jobs.id', direction },
-      filter,
-    ),
-    countJobs(context, 'scheduled', isWanted),
-    day ? countJobs(context, 'completed', isWanted) : undefined,
-  ]);
-  return { ...page, scheduledCount, completedCount };
+  return readPage(
+    status ? jobs.where('jobs.status', '=', status) : jobs,
+    { by: 'jobs.datedAt', type: 'instant', id: 'jobs.id', direction },
+    filter,
+  );
 }
 
 async function countJobs(

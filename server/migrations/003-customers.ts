@@ -13,8 +13,8 @@ export const customers = `
   create index on customers (name_key, id);
   create index on customers (name_key, id) where deleted_at is not null;
   create index on customers (right(phone_digits, 7));
-  create index on customers using gin (name_key gin_trgm_ops) with (fastupdate = off);
-  create index on customers using gin (phone_digits gin_trgm_ops) with (fastupdate = off);
+  create index on customers using gin (name_key gin_trgm_ops) with (gin_pending_list_limit = 64);
+  create index on customers using gin (phone_digits gin_trgm_ops) with (gin_pending_list_limit = 64);
 
   create table vehicles (
     id uuid primary key default gen_random_uuid(),
@@ -30,8 +30,8 @@ export const customers = `
     created_at timestamptz(3) not null,
     check (status <> 'active' or renewal_expiry is not null)
   );
-  create index on vehicles (customer_id, plate_key, id);
-  create index on vehicles using gin (plate_key gin_trgm_ops) with (fastupdate = off);
+  create index on vehicles (customer_id, plate_key, id) include (plate, status, renewal_expiry);
+  create index on vehicles using gin (plate_key gin_trgm_ops) with (gin_pending_list_limit = 64);
 
   create table vehicle_changes (
     id uuid primary key default gen_random_uuid(),

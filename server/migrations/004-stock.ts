@@ -29,8 +29,9 @@ export const stock = `
   create index on units (product_id, status);
   create index on units (product_id, position, id);
   create index on units (alias_key);
-  create index on units using gin (identifier gin_trgm_ops) with (fastupdate = off);
-  create index on units using gin (alias_key gin_trgm_ops) with (fastupdate = off);
+  -- Every search reads the whole list of pending entries, so it is kept short.
+  create index on units using gin (identifier gin_trgm_ops) with (gin_pending_list_limit = 64);
+  create index on units using gin (alias_key gin_trgm_ops) with (gin_pending_list_limit = 64);
 
   create table movements (
     id uuid primary key default gen_random_uuid(),
@@ -46,5 +47,6 @@ export const stock = `
     created_at timestamptz(3) not null
   );
   create index on movements (unit_id, position, id);
+  create index on movements (vehicle_id);
   create index on movements (created_at, position);
 `;

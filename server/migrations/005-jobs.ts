@@ -28,6 +28,7 @@ export const jobs = `
   create unique index on jobs (vehicle_id) where status = 'scheduled';
   create unique index on jobs (device_id) where status = 'scheduled';
   create unique index on jobs (sim_id) where status = 'scheduled';
+  create index on jobs (customer_id) where status = 'scheduled';
   create index on jobs (dated_at, id);
   create index on jobs (status, dated_at, id);
   create index on jobs (technician_id, status, dated_at, id);

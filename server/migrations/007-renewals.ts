@@ -1,6 +1,5 @@
 export const renewals = `
-  create index on vehicles (renewal_expiry, id) include (customer_id, renewal_fee)
-    where status = 'active';
+  create index on vehicles (renewal_expiry, id) where status = 'active';
 
   create table follow_ups (
     id uuid primary key default gen_random_uuid(),

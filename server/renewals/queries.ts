@@ -84,16 +84,6 @@ function inState(
   return queue.where('vehicles.renewalExpiry', comparison, today);
 }
 
-function addUp(renewals: RenewalQuery): Promise<QueueTotals[QueueState]> {
-  return renewals
-    .clearSelect()
-    .select(({ fn }) => [
-      fn.countAll<number>().as('count'),
-      sql<Money>`coalesce(sum(vehicles.renewal_fee), 0.00)`.as('fees'),
-    ])
-    .executeTakeFirstOrThrow();
-}
-
 export function getRenewal(
   context: Context,
   vehicleId: string,
@@ -125,11 +115,23 @@ async function addUpMatches(
   matches: RenewalQuery,
   today: Day,
 ): Promise<QueueTotals> {
-  const [due, overdue] = await Promise.all([
-    addUp(inState(matches, 'due', today)),
-    addUp(inState(matches, 'overdue', today)),
-  ]);
-  return { due, overdue };
+  const sums = await matches
+    .clearSelect()
+    .select(({ fn }) => [
+      sql<QueueState>`case when vehicles.renewal_expiry < ${today} then 'overdue' else 'due' end`.as(
+        'state',
+      ),
+      fn.countAll<number>().as('count'),
+      fn.sum<Money>('vehicles.renewalFee').as('fees'),
+    ])
+    .groupBy('state')
+    .execute();
+  const none = { count: 0, fees: '0.00' };
+  const totals = { due: none, overdue: none };
+  for (const { state, ...sum } of sums) {
+    totals[state] = sum;
+  }
+  return totals;
 }
 
 export async function listRenewals(

@@ -12,7 +12,7 @@ import type { Tables } from '../database/tables';
 import { unitsOfProduct } from './products';
 import { selectUnits, toUnit } from './unitRows';
 
-export function unitMatches(search: string): Expression<SqlBool> {
+function unitMatches(search: string): Expression<SqlBool> {
   const where = expressionBuilder<Tables, 'units'>();
   const { device, sim } = readCode(search).identifiers;
   const pattern = containing(device[0] ?? sim[0] ?? aliasKey(search));
@@ -82,23 +82,33 @@ export async function listUnits(
   filter: UnitFilter,
 ): Promise<UnitPage> {
   const { q } = filter;
-  const units = selectUnits(context.db).where(unitsWith(kind, filter));
   const [page, inStockCount] = await Promise.all([
-    readPage(
-      q ? units.where(unitMatches(q)) : units,
-      {
-        by: 'units.position',
-        type: 'integer',
-        id: 'units.id',
-        direction: 'desc',
-      },
-      filter,
-    ),
+    pageOfUnits(context, kind, filter),
     countInStock(context, kind, filter.productId),
   ]);
   const foundAmong =
     q && page.items.length === 0 ? await findKindMatching(context, q) : null;
-  return { ...page, items: page.items.map(toUnit), inStockCount, foundAmong };
+  return { ...page, inStockCount, foundAmong };
+}
+
+/** The list without its count. */
+export async function pageOfUnits(
+  { db }: Context,
+  kind: UnitKind,
+  filter: UnitFilter,
+): Promise<Page<Unit>> {
+  const units = selectUnits(db).where(unitsWith(kind, filter));
+  const page = await readPage(
+    filter.q ? units.where(unitMatches(filter.q)) : units,
+    {
+      by: 'units.position',
+      type: 'integer',
+      id: 'units.id',
+      direction: 'desc',
+    },
+    filter,
+  );
+  return { ...page, items: page.items.map(toUnit) };
 }
 
 async function findKindMatching(

@@ -48,7 +48,7 @@ export function selectVehicles({
     );
 }
 
-export function plateMatches(search: string): Expression<SqlBool> {
+function plateMatches(search: string): Expression<SqlBool> {
   const where = expressionBuilder<Tables, 'vehicles'>();
   return where('vehicles.plateKey', 'like', containing(codeKey(search)));
 }
