@@ -11,7 +11,7 @@ import { selectToday, serverNow } from '@/store/serverNow';
 import { useSession } from './useSession';
 
 /** Dates on the company's calendar and the server's clock, never the phone's. */
-export interface Dates {
+interface Dates {
   today: Day;
   now(): Instant;
   dayOf(instant: Instant): Day;

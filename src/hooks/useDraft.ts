@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { draftDropped, draftWritten, onlyFields } from '@/store/drafts.slice';
 import { useWholeStore } from '@/store/hooks';
 
-export interface DraftKeeper<Values> {
+interface DraftKeeper<Values> {
   read(): Partial<Values>;
   change(changes: Partial<Values>): void;
   replace(changes: Partial<Values>): void;

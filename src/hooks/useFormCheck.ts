@@ -7,7 +7,7 @@ import { useWording } from '@/i18n/wording';
 export type FieldErrors = Partial<Record<string, string>>;
 
 /** Turns a typed amount into a decimal string. If it cannot, the field at `path` says why. */
-export type AmountReader = (path: string, typed: string) => string;
+type AmountReader = (path: string, typed: string) => string;
 
 export interface FormRules<Values, Input> {
   schema: GenericSchema<unknown, Input>;

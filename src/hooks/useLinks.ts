@@ -16,7 +16,7 @@ export interface Links {
   payment(id: string): Link;
 }
 
-/** Opens a record's own page from wherever it is shown. */
+/** Lets any row that names a record lead to it. */
 export function useLinks(): Links {
   const stack = useStack();
   const { can, staff } = useSession();

@@ -22,7 +22,7 @@ export interface Action {
 }
 
 interface Props extends Action {
-  /** `accent` is for the one main action of a screen. */
+  /** `accent` is for the step that a screen exists for. */
   look?: keyof typeof INK;
   /** Takes the free width of its row. */
   grows?: boolean;

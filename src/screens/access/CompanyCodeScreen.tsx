@@ -17,6 +17,7 @@ import {
 import { useForm } from '@/hooks/useForm';
 import type { ScreenProps } from '@/navigation/types';
 import { TrackingAppPointer } from '@/screens/explore/TrackingAppPointer';
+import { UNREACHABLE } from '@/services/failure';
 import { sessionService } from '@/services/session.service';
 import { useStoreDispatch } from '@/store/hooks';
 import { companyChosen } from '@/store/session.slice';
@@ -40,6 +41,9 @@ export function CompanyCodeScreen({
   // The registry speaks only English, so this refusal is worded here.
   const isUnknown =
     form.failure?.kind === 'refused' && form.failure.status === 404;
+  // A registry that is down is, to the person, one that cannot be reached.
+  const failure =
+    form.failure?.kind === 'serverFault' ? UNREACHABLE : form.failure;
 
   return (
     <BrandScreen>
@@ -55,9 +59,7 @@ export function CompanyCodeScreen({
           enterKeyHint="go"
           onSubmitEditing={form.submit}
         />
-        {!isUnknown && (
-          <SaveProblem failure={form.failure} onRetry={form.submit} />
-        )}
+        {!isUnknown && <SaveProblem failure={failure} onRetry={form.submit} />}
         <Button
           label={t('access.continue')}
           icon={ArrowRight}

@@ -15,7 +15,11 @@ function selectIsHardToUndo({ drafts, connection }: State): boolean {
 }
 
 /** A row in Settings, and a button on Sign in. */
-export function SwitchCompany({ look }: { look: 'row' | 'button' }): ReactElement {
+export function SwitchCompany({
+  look,
+}: {
+  look: 'row' | 'button';
+}): ReactElement {
   const { t } = useTranslation();
   const { switchCompany } = useSignOut();
   const isHardToUndo = useStoreState(selectIsHardToUndo);
@@ -28,7 +32,11 @@ export function SwitchCompany({ look }: { look: 'row' | 'button' }): ReactElemen
   return (
     <>
       {look === 'row' ? (
-        <RecordRow {...control} title={label} subtitle={t('settings.switchCompanyHint')} />
+        <RecordRow
+          {...control}
+          title={label}
+          subtitle={t('settings.switchCompanyHint')}
+        />
       ) : (
         <Button {...control} label={label} look="glass" />
       )}

@@ -1,6 +1,6 @@
 import { TestHost } from './TestHost';
 
-// React Native's Jest preset picks the browser builds of server libraries, so app tests call the host over IPC.
+// The server's libraries do not load under React Native's Jest preset, so app tests call the host over IPC.
 const host = new TestHost();
 
 process.on('message', async ({ id, method, parameters }) => {
