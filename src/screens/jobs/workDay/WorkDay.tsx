@@ -98,7 +98,7 @@ function DayRow({ job }: { job: Job }): ReactElement {
     <RecordRow
       leading={
         <Text variant="heading" style={styles.when}>
-          {timeOrDay(job.completedAt ?? job.scheduledAt)}
+          {withPeriodBelow(timeOrDay(job.completedAt ?? job.scheduledAt))}
         </Text>
       }
       title={<Plate plate={job.plate} />}
@@ -107,6 +107,11 @@ function DayRow({ job }: { job: Job }): ReactElement {
       onPress={useLinks().job(job)}
     />
   );
+}
+
+/** Puts the AM or PM of a 12-hour clock on its own line, so that the plates stay in one column. */
+function withPeriodBelow(time: string): string {
+  return time.replace(/(:\d\d)\s/, '$1\n');
 }
 
 const styles = StyleSheet.create({ when: { minWidth: 48 } });
