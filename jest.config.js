@@ -28,6 +28,8 @@ const packagesInModuleSyntax = [
 
 module.exports = {
   testTimeout: 60_000,
+  // Restarts a worker that has grown. Without it, two cores would run every file in one process.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...nodeProject,
