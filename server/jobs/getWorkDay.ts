@@ -44,6 +44,7 @@ function listJobsUpToToday(context: Context): Promise<Job[]> {
       ),
     )
     .orderBy('jobs.datedAt')
+    .orderBy('jobs.createdAt')
     .execute();
 }
 
@@ -52,6 +53,7 @@ function findFirstScheduled(context: Context): Promise<Job | undefined> {
     .where('jobs.technicianId', '=', context.staff.id)
     .where('jobs.status', '=', 'scheduled')
     .orderBy('jobs.datedAt')
+    .orderBy('jobs.createdAt')
     .limit(1)
     .executeTakeFirst();
 }

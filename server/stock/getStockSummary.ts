@@ -54,6 +54,7 @@ async function listToHandOut(
       null,
     )
     .orderBy('jobs.datedAt')
+    .orderBy('jobs.createdAt')
     .limit(sql.lit(INSTALLS_SHOWN))
     .execute();
   return withUnits(

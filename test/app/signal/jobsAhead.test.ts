@@ -48,7 +48,7 @@ test('a job that a pull on Home brings in is saved too', async () => {
   await screen.findAllByText(new RegExp(job.plate));
   await untilStored(phone, job.id);
   await phone.setOnline(false);
-  await tap(new RegExp(job.plate));
+  await tap(/Removal · /);
 
   expect(screen.getByText('Complete removal')).toBeVisible();
 });

@@ -150,3 +150,19 @@ test('the next job is today’s first, ahead of a late one', async () => {
     late: 1,
   });
 });
+
+test('on Home, jobs that share a time stay in the order of booking', async () => {
+  const company = await startCompany();
+  const { job, technician } = await bookInstall(company);
+  await bookInstall(company, { technician });
+  await bookInstall(company, { technician });
+  await technician.put(`/jobs/${job.id}`, { notes: 'Edited last' });
+
+  const { work } = await technician.read('/home');
+
+  expect(work.jobs.map(({ number }) => number)).toEqual([
+    'JOB-0001',
+    'JOB-0002',
+    'JOB-0003',
+  ]);
+});
